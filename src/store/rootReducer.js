@@ -1,0 +1,10 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { storageStatusReducer } from './storageStatusSlice';
+import { tableReducers } from './tables';
+import { viewReducer } from './viewSlice';
+
+export const rootReducer = combineReducers({
+  ...tableReducers,
+  storageStatus: storageStatusReducer,
+  view: viewReducer,
+});
