@@ -108,6 +108,6 @@ module.exports = defineConfig([
   },
   {
     files: ['test/**/*.js', 'scripts/**/*.js', 'modules/**/*.js', '**/*.config.js'],
-    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    languageOptions: { globals: { ...globals.node, ...globals.jest, setTimeZone: 'readonly' } },
   },
 ]);

@@ -1,12 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
-import { toCalendarDate } from '../domain/calendarDates';
 import { createTableStorage } from './persistence/tableStorage';
 import { rootReducer } from './rootReducer';
 import { createDefaultSettings } from './settings';
 import { setStorageStatus } from './storageStatusSlice';
 import { TABLE_NAMES } from './tables';
-import { setToday } from './viewSlice';
+import { refreshDateAndLocale } from './viewSlice';
 
 /**
  * Creates the store and starts reading `services.storage`; `selectIsLoaded` reports completion.
@@ -47,7 +46,7 @@ export function createAppStore(services) {
         serializableCheck: false,
       }),
   });
-  store.dispatch(setToday(toCalendarDate(services.clock.now())));
+  store.dispatch(refreshDateAndLocale());
   const persistor = persistStore(store);
   return store;
 }

@@ -1,0 +1,97 @@
+// The list index holds one entry per live return in display order, with its sort and search
+// fields precomputed. An edit rebuilds only the entries of the records that changed.
+import { ALL_STATUSES } from '../constants/statuses';
+import { buildSearchFields } from './search';
+import { findLatestStep } from './status';
+
+const NO_DATE_RANK = 99_999_999;
+
+const rankDate = (calendarDate) =>
+  calendarDate ? Number(calendarDate.replaceAll('-', '')) : NO_DATE_RANK;
+
+/** Orders returns of one status, lowest first. Equal ranks go newest first. */
+function getRank(returnItem) {
+  switch (returnItem.status) {
+    case 'toSend':
+      return rankDate(returnItem.returnDeadline);
+    case 'sent':
+    case 'atSeller':
+      return rankDate(findLatestStep(returnItem)?.date);
+    case 'refunded':
+      return -rankDate(returnItem.refundedAt);
+    default:
+      return 0;
+  }
+}
+
+function createEntry(returnItem) {
+  const { nameText, referenceText } = buildSearchFields(returnItem);
+  return {
+    type: 'return',
+    key: returnItem.id,
+    returnItem,
+    statusIndex: ALL_STATUSES.indexOf(returnItem.status),
+    rank: getRank(returnItem),
+    nameText,
+    referenceText,
+  };
+}
+
+function compareEntries(first, second) {
+  return (
+    first.statusIndex - second.statusIndex ||
+    first.rank - second.rank ||
+    second.returnItem.createdAt - first.returnItem.createdAt ||
+    (first.key < second.key ? -1 : 1)
+  );
+}
+
+/** Binary search for the first index at which `isBefore` is false. */
+function findBoundary(entries, isBefore) {
+  let lowIndex = 0;
+  let highIndex = entries.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (isBefore(entries[middleIndex])) {
+      lowIndex = middleIndex + 1;
+    } else {
+      highIndex = middleIndex;
+    }
+  }
+  return lowIndex;
+}
+
+export const EMPTY_LIST_INDEX = { table: {}, entries: [] };
+
+/** Returns the index of `table` (id → ReturnItem), reusing the entries of `previousIndex`. */
+export function updateListIndex(previousIndex, table) {
+  const entries = previousIndex.entries.filter((entry) => table[entry.key] === entry.returnItem);
+  const newEntries = [];
+  for (const id in table) {
+    if (table[id] !== previousIndex.table[id] && table[id].deletedAt === null) {
+      newEntries.push(createEntry(table[id]));
+    }
+  }
+  for (const newEntry of newEntries.sort(compareEntries)) {
+    const index = findBoundary(entries, (entry) => compareEntries(entry, newEntry) < 0);
+    entries.splice(index, 0, newEntry);
+  }
+  return { table, entries };
+}
+
+/** Returns the list's rows, a header before each status group, from entries in display order. */
+export function groupListEntries(entries, showClosed) {
+  const findGroupStart = (statusIndex) =>
+    findBoundary(entries, (entry) => entry.statusIndex < statusIndex);
+  let rows = [];
+  let hiddenClosedCount = 0;
+  ALL_STATUSES.forEach((status, statusIndex) => {
+    const group = entries.slice(findGroupStart(statusIndex), findGroupStart(statusIndex + 1));
+    if (status === 'closed' && !showClosed) {
+      hiddenClosedCount = group.length;
+    } else if (group.length > 0) {
+      rows = rows.concat({ type: 'header', key: status, status, count: group.length }, group);
+    }
+  });
+  return { rows, hiddenClosedCount };
+}

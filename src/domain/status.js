@@ -1,0 +1,73 @@
+// Each `get…Changes` function returns the fields to write, or null when the action does not apply.
+import { STATUS_SEQUENCE, STATUSES } from '../constants/statuses';
+
+export function getNextStatus(status) {
+  return status === 'closed' ? undefined : STATUS_SEQUENCE[STATUS_SEQUENCE.indexOf(status) + 1];
+}
+
+export function getPreviousStatus(status) {
+  return status === 'closed' ? undefined : STATUS_SEQUENCE[STATUS_SEQUENCE.indexOf(status) - 1];
+}
+
+/** The step that the return has reached. For a closed return, the step at which it was closed. */
+export function getReachedStatus({ status, statusBeforeClose }) {
+  return status === 'closed' ? (statusBeforeClose ?? 'toSend') : status;
+}
+
+/** Returns `{ status, date }` of the highest dated step up to `highestStatus`, or null. */
+export function findLatestStep(returnItem, highestStatus = getReachedStatus(returnItem)) {
+  for (let index = STATUS_SEQUENCE.indexOf(highestStatus); index >= 0; index -= 1) {
+    const status = STATUS_SEQUENCE[index];
+    const date = returnItem[STATUSES[status].dateField];
+    if (date !== null) {
+      return { status, date };
+    }
+  }
+  return null;
+}
+
+export function deriveStatusFromDates(returnItem) {
+  if (returnItem.status === 'closed') {
+    return 'closed';
+  }
+  return findLatestStep(returnItem, 'refunded')?.status ?? 'toSend';
+}
+
+/** An actual amount of 0 is a value and stays. */
+export function getRefundedAmountMinor(returnItem) {
+  return returnItem.actualRefundMinor ?? returnItem.expectedRefundMinor;
+}
+
+export function getAdvanceChanges(returnItem, today) {
+  const status = getNextStatus(returnItem.status);
+  if (!status) {
+    return null;
+  }
+  const { dateField } = STATUSES[status];
+  const changes = { status, [dateField]: returnItem[dateField] ?? today };
+  if (status === 'refunded') {
+    changes.actualRefundMinor = getRefundedAmountMinor(returnItem);
+  }
+  return changes;
+}
+
+export function getStepBackChanges(returnItem) {
+  const status = getPreviousStatus(returnItem.status);
+  return status ? { status } : null;
+}
+
+export function getCloseChanges({ status }) {
+  return status === 'closed' ? null : { status: 'closed', statusBeforeClose: status };
+}
+
+export function getReopenChanges(returnItem) {
+  if (returnItem.status !== 'closed') {
+    return null;
+  }
+  return { status: getReachedStatus(returnItem), statusBeforeClose: null };
+}
+
+/** Returns the values that `changes` replaces in `returnItem`. */
+export function getUndoChanges(returnItem, changes) {
+  return Object.fromEntries(Object.keys(changes).map((field) => [field, returnItem[field]]));
+}
