@@ -25,10 +25,13 @@ const COMMON_FIELDS = {
   deletedAt: allowNull(isNaturalNumber),
 };
 
+const CHILD_FIELDS = { ...COMMON_FIELDS, returnId: isUuid, isCascadeDelete: isBoolean };
+
 const TOMBSTONE_FIELDS = {
   returnItems: { ...COMMON_FIELDS, versionVector: isVersionVector },
-  returnCodes: { ...COMMON_FIELDS, returnId: isUuid, isCascadeDelete: isBoolean },
-  itemPhotos: { ...COMMON_FIELDS, returnId: isUuid, isCascadeDelete: isBoolean },
+  // A tombstone that was rebuilt from the deletion index has no returnId.
+  returnCodes: { ...CHILD_FIELDS, returnId: allowNull(isUuid) },
+  itemPhotos: { ...CHILD_FIELDS, returnId: allowNull(isUuid) },
 };
 
 const LIVE_FIELDS = {
@@ -53,7 +56,7 @@ const LIVE_FIELDS = {
     createdAt: isNaturalNumber,
   },
   returnCodes: {
-    ...TOMBSTONE_FIELDS.returnCodes,
+    ...CHILD_FIELDS,
     origin: allowOnly(['scanned', 'created', 'imported']),
     symbology: allowOnly(Object.keys(SYMBOLOGIES)),
     payload: isText,
@@ -64,7 +67,7 @@ const LIVE_FIELDS = {
     createdAt: isNaturalNumber,
   },
   itemPhotos: {
-    ...TOMBSTONE_FIELDS.itemPhotos,
+    ...CHILD_FIELDS,
     photoType: allowOnly(['item', 'codeSource']),
     cloudAssetRef: isCloudAssetRef,
     width: isNaturalNumber,

@@ -41,12 +41,12 @@ export function createChildTombstone(child, { deletedAt, isCascadeDelete }) {
  * Returns `record` as the successor of `previousVersion`, which is undefined for a new record.
  * `updatedAt` increases even when the clock is behind the device that wrote `previousVersion`.
  */
-export function stampRecord(kind, record, { previousVersion, now, deviceId }) {
+export function stampRecord(kind, record, { previousVersion, now, writerId }) {
   const updatedAt = Math.max(now, (previousVersion?.updatedAt ?? 0) + 1);
   if (kind !== 'returnItems') {
     return { ...record, updatedAt };
   }
   const previousVector = previousVersion?.versionVector ?? {};
-  const versionVector = { ...previousVector, [deviceId]: (previousVector[deviceId] ?? 0) + 1 };
+  const versionVector = { ...previousVector, [writerId]: (previousVector[writerId] ?? 0) + 1 };
   return { ...record, updatedAt, versionVector };
 }

@@ -1,5 +1,25 @@
-import { stampRecord } from '../domain/records';
-import { changeTables } from './tables';
+import { RECORD_KINDS } from '../constants/records';
+import { buildWriterId } from '../domain/conflicts';
+import { isLiveRecord, stampRecord } from '../domain/records';
+import { setSyncStatus } from './syncStatusSlice';
+import { editTables } from './tables';
+
+function getWriterId() {
+  return (dispatch, getState, { services }) => {
+    if (getState().syncStatus.writerId === null) {
+      const writerId = buildWriterId(getState().settings.deviceId, services.ids.createId());
+      dispatch(setSyncStatus({ writerId }));
+    }
+    return getState().syncStatus.writerId;
+  };
+}
+
+/** Other devices compare a cascade tombstone's `deletedAt` with their version of the return. */
+function linkToReturnTombstone(record, returnTombstone) {
+  return record.isCascadeDelete && returnTombstone
+    ? { ...record, deletedAt: returnTombstone.updatedAt }
+    : record;
+}
 
 /**
  * Stores local edits and tombstones in one action, stamped and queued for sync.
@@ -7,21 +27,25 @@ import { changeTables } from './tables';
  */
 export function saveRecords(recordsByKind) {
   return (dispatch, getState, { services }) => {
+    const writerId = dispatch(getWriterId());
     const state = getState();
     const now = services.clock.now();
-    const changes = { syncQueue: {}, deletionIndex: {} };
-    for (const [kind, records] of Object.entries(recordsByKind)) {
+    const changes = { syncQueue: {}, deletionIndex: {}, conflictVersions: {} };
+    for (const kind of RECORD_KINDS) {
       changes[kind] = {};
-      for (const record of records) {
-        changes[kind][record.id] = stampRecord(kind, record, {
-          previousVersion: state[kind][record.id] ?? state.deletionIndex[record.id],
-          now,
-          deviceId: state.settings.deviceId,
-        });
+      for (const record of recordsByKind[kind] ?? []) {
+        const previousVersion = state[kind][record.id] ?? state.deletionIndex[record.id];
+        changes[kind][record.id] = linkToReturnTombstone(
+          stampRecord(kind, record, { previousVersion, now, writerId }),
+          changes.returnItems[record.returnId],
+        );
         changes.syncQueue[record.id] = kind;
         changes.deletionIndex[record.id] = undefined;
+        if (!isLiveRecord(record)) {
+          changes.conflictVersions[record.id] = undefined;
+        }
       }
     }
-    dispatch(changeTables(changes));
+    dispatch(editTables(changes));
   };
 }

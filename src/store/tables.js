@@ -4,20 +4,28 @@ import { createAction } from '@reduxjs/toolkit';
 import { RECORD_KINDS } from '../constants/records';
 
 export const TABLE_NAMES = [
+  // return id → this device's version that lost to a concurrent edit. Tables are written in this
+  // order, so that version is durable before the record that replaces it.
+  'conflictVersions',
   // id → record
   ...RECORD_KINDS,
   // setting name → value
   'settings',
   // id → kind, for records that have not been seen as uploaded
   'syncQueue',
-  // id → { kind, updatedAt }, for purged tombstones
+  // id → { kind, updatedAt, returnDeletedAt? }, for purged tombstones
   'deletionIndex',
-  // return id → this device's version that lost to a concurrent edit
-  'conflictVersions',
 ];
 
 /** Payload: `{ [tableName]: { [key]: value } }`. An undefined value removes the key. */
 export const changeTables = createAction('tables/change');
+
+/** `changeTables` for a change that the user made on this device, which schedules a sync. */
+export function editTables(changes) {
+  return { ...changeTables(changes), meta: { isLocalEdit: true } };
+}
+
+export const isLocalEdit = (action) => action.meta?.isLocalEdit === true;
 
 // A plain reducer: Immer's proxy and deep freeze would visit every entry on each edit.
 function createTableReducer(tableName) {
