@@ -27,11 +27,8 @@ export const files = {
   /** Lowercase hexadecimal, or null when the file is missing. */
   getMd5: (uri) => new File(uri).md5,
 
-  listFileNames(directoryUri) {
-    const directory = new Directory(directoryUri);
-    const entries = directory.exists ? directory.list() : [];
-    return entries.filter((entry) => entry instanceof File).map((file) => file.name);
-  },
+  // Directory.list would create a native object for each entry.
+  listFileNames: (directoryUri) => new Directory(directoryUri).info().files ?? [],
 
   readText: (uri) => new File(uri).text(),
   readBytes: (uri) => new File(uri).bytes(),
