@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { buildReturnsCsv } from '../../src/domain/returnsCsv';
 import { buildReturnItem } from '../support/recordBuilders';

@@ -1,0 +1,82 @@
+import { splitIntoBatches } from '../store/timeSlicing';
+import { BackupError } from './BackupError';
+
+// A time slice ends after the step that passes this, which leaves half a frame for that step.
+const TIME_SLICE_MS = 6;
+const PROGRESS_INTERVAL_MS = 100;
+const BATCH_SIZE = 50;
+
+/**
+ * Paces one long operation: it yields the JavaScript thread, reports progress and ends the
+ * operation when `signal` aborts. `onProgress` receives `{ phase, percent }`.
+ */
+export function createTask({ signal, onProgress }) {
+  let phase;
+  let totalAmount;
+  let completedAmount;
+  let reportedPercent;
+  let reportedAtMs = performance.now();
+  let sliceStartMs = performance.now();
+
+  function assertNotAborted() {
+    if (signal.aborted) {
+      throw new BackupError('canceled', `signal aborted in phase=${phase}`);
+    }
+  }
+
+  /** Without `nextTotalAmount`, the phase's length is unknown and `percent` is null. */
+  function startPhase(nextPhase, nextTotalAmount) {
+    assertNotAborted();
+    phase = nextPhase;
+    totalAmount = nextTotalAmount;
+    completedAmount = 0;
+    reportedPercent = 0;
+    onProgress({ phase, percent: totalAmount === undefined ? null : 0 });
+  }
+
+  function addProgress(amount) {
+    completedAmount += amount;
+    const percent = Math.min(100, Math.floor((100 * completedAmount) / totalAmount));
+    if (percent > reportedPercent && performance.now() - reportedAtMs >= PROGRESS_INTERVAL_MS) {
+      reportedPercent = percent;
+      reportedAtMs = performance.now();
+      onProgress({ phase, percent });
+    }
+  }
+
+  /** Call after each step of a few milliseconds, with the amount that the step completed. */
+  async function advance(amount = 0) {
+    addProgress(amount);
+    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartMs = performance.now();
+    }
+    assertNotAborted();
+  }
+
+  /** Awaits work that cannot be canceled, but stops waiting when `signal` aborts. */
+  async function waitFor(promise) {
+    assertNotAborted();
+    let handleAbort;
+    const abortion = new Promise((resolve) => {
+      handleAbort = resolve;
+      signal.addEventListener('abort', handleAbort);
+    });
+    try {
+      await Promise.race([promise, abortion]);
+    } finally {
+      signal.removeEventListener('abort', handleAbort);
+    }
+    assertNotAborted();
+  }
+
+  /** Each element counts as `amountPerElement` of the phase's total. */
+  async function forEachBatch(elements, processBatch, amountPerElement) {
+    for (const [batchIndex, batch] of splitIntoBatches(elements, BATCH_SIZE).entries()) {
+      processBatch(batch, batchIndex);
+      await advance(batch.length * amountPerElement);
+    }
+  }
+
+  return { startPhase, addProgress, advance, waitFor, forEachBatch };
+}
