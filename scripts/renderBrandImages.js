@@ -1,7 +1,8 @@
 // Renders src/images from the parcel drawing.
-// Usage: CHROMIUM_PATH=PATH node scripts/renderBrandImages.js
+// Usage: node scripts/renderBrandImages.js
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
+const playwrightConfig = require('../playwright.config');
 const { PARCEL_FACES, PARCEL_TAPE, RETURN_ARROW } = require('../src/constants/parcelDrawing');
 const { PALETTES } = require('../src/constants/theme');
 
@@ -59,7 +60,7 @@ const IMAGES = [
 ];
 
 async function renderBrandImages() {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(playwrightConfig.use.launchOptions);
   const page = await browser.newPage();
   for (const { name, size, margin, content } of IMAGES) {
     const viewBox = [-margin, -margin, 120 + 2 * margin, 120 + 2 * margin].join(' ');
