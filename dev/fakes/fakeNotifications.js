@@ -3,14 +3,15 @@ import { MAX_SCHEDULED_REMINDERS } from '../../src/constants/reminders';
 /**
  * An in-memory notification center that delivers nothing by itself.
  * `system` is the device's state: change `permission`, `promptResult` or `timeZone` on it.
+ * `permission` is 'requestable', 'granted' or 'denied'.
  * Set `faults.METHOD_NAME` to an Error to fail that method.
  */
 export function createFakeNotifications({
   permission = 'requestable',
   promptResult = 'granted',
+  faults = {},
 } = {}) {
   const system = { permission, promptResult, promptCount: 0, timeZone: 'UTC' };
-  const faults = {};
   const remindersById = new Map();
   let tapListener = null;
   let unhandledReturnId = null;

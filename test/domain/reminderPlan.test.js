@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createFormatters } from '../../src/domain/formatters';
 import { planReminders } from '../../src/domain/reminderPlan';
 import { generateReturns } from '../support/generateReturns';
