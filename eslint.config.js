@@ -42,7 +42,7 @@ const MISSING_HERMES_PROPERTIES = [
   ].map((property) => ({ object: 'Intl', property })),
 ];
 
-const PRODUCT_FILES = ['index.js', 'App.js', 'src/**/*.js', 'modules/*/index.js'];
+const PRODUCT_FILES = ['index.js', 'App.js', 'src/**/*.js'];
 
 module.exports = defineConfig([
   { ignores: ['dist/', 'ios/', 'android/', '**/.expo/', 'test-results/'] },

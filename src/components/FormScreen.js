@@ -1,0 +1,59 @@
+import { createContext, useCallback, useContext, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useBottomInset } from '../hooks/useBottomInset';
+import { ContentColumn } from './ContentColumn';
+import { PinnedActions } from './PinnedActions';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+
+// Room below the focused input for its error or suggestions.
+const FIELD_CLEARANCE = 64;
+
+const ScrollToViewContext = createContext(null);
+
+/** Returns `scrollToView(view)` of the surrounding FormScreen. */
+export function useScrollToView() {
+  return useContext(ScrollToViewContext);
+}
+
+/** A scrolling form whose focused field and `actions` stay above the keyboard. */
+export function FormScreen({ title, actions, children }) {
+  const bottomInset = useBottomInset();
+  const [actionsHeight, setActionsHeight] = useState(0);
+  const scrollRef = useRef(null);
+  const contentRef = useRef(null);
+
+  const scrollToView = useCallback((view) => {
+    view.measureLayout(contentRef.current, (_left, top) =>
+      scrollRef.current?.scrollTo({ y: Math.max(0, top - FIELD_CLEARANCE) }),
+    );
+  }, []);
+
+  const footer = (
+    <KeyboardStickyView offset={{ opened: bottomInset }}>
+      <PinnedActions onLayout={(event) => setActionsHeight(event.nativeEvent.layout.height)}>
+        {actions}
+      </PinnedActions>
+    </KeyboardStickyView>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={title} leading="cancel" />} footer={footer}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={actionsHeight - bottomInset + FIELD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+      >
+        <ContentColumn ref={contentRef} style={styles.content}>
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        </ContentColumn>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 10, paddingBottom: 16 },
+});

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useStore } from 'react-redux';
+import { STATUSES } from '../constants/statuses';
+import { useServices } from '../context/ServicesContext';
+import { useSnackbar } from '../context/SnackbarContext';
+import { findDateOrderViolations } from '../domain/dateRules';
+import {
+  getAdvanceChanges,
+  getCloseChanges,
+  getReopenChanges,
+  getStepBackChanges,
+  getUndoChanges,
+} from '../domain/status';
+import { selectReturnItem } from '../store/recordSelectors';
+import { offerReminders } from '../store/reminderThunks';
+import { deleteReturnItem, updateReturnItem } from '../store/returnThunks';
+import { selectToday } from '../store/viewSlice';
+
+function createStatusActions({ store, navigation, dialogs, showSnackbar }) {
+  const getReturnItem = (returnId) => selectReturnItem(store.getState(), returnId);
+
+  function applyChanges(returnItem, changes, { verb, extraActions = [] }) {
+    store.dispatch(updateReturnItem(returnItem.id, changes));
+    const undoChanges = () =>
+      store.dispatch(updateReturnItem(returnItem.id, getUndoChanges(returnItem, changes)));
+    showSnackbar(`${returnItem.title} ${verb} ${STATUSES[changes.status].label}`, [
+      ...extraActions,
+      { label: 'Undo', onPress: undoChanges },
+    ]);
+  }
+
+  function changeStatus(returnId, getChanges, verb) {
+    const returnItem = getReturnItem(returnId);
+    const changes = returnItem && getChanges(returnItem);
+    if (changes) {
+      applyChanges(returnItem, changes, { verb });
+    }
+  }
+
+  function advanceReturn(returnId) {
+    const returnItem = getReturnItem(returnId);
+    const changes = returnItem && getAdvanceChanges(returnItem, selectToday(store.getState()));
+    if (!changes) {
+      return;
+    }
+    if (findDateOrderViolations({ ...returnItem, ...changes }).length > 0) {
+      const { dateField } = STATUSES[changes.status];
+      navigation.navigate('EditReturn', { returnId, dates: { [dateField]: changes[dateField] } });
+      return;
+    }
+    const amountAction = {
+      label: 'Different amount',
+      onPress: () => navigation.navigate('EditReturn', { returnId, focusField: 'actualRefund' }),
+    };
+    const extraActions = changes.status === 'refunded' ? [amountAction] : [];
+    applyChanges(returnItem, changes, { verb: 'marked', extraActions });
+    store.dispatch(offerReminders(returnId));
+  }
+
+  /** Resolves to whether the user confirmed. */
+  async function deleteReturn(returnId) {
+    const returnItem = getReturnItem(returnId);
+    const isConfirmed =
+      returnItem !== undefined &&
+      (await dialogs.confirm({
+        title: `Delete “${returnItem.title}”?`,
+        message: 'Its codes and photos are deleted too, on all your devices.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      store.dispatch(deleteReturnItem(returnId));
+      showSnackbar(`${returnItem.title} deleted`);
+    }
+    return isConfirmed;
+  }
+
+  return {
+    advanceReturn,
+    stepBackReturn: (returnId) => changeStatus(returnId, getStepBackChanges, 'moved back to'),
+    closeReturn: (returnId) => changeStatus(returnId, getCloseChanges, 'marked'),
+    reopenReturn: (returnId) => changeStatus(returnId, getReopenChanges, 'reopened as'),
+    deleteReturn,
+  };
+}
+
+/** The status actions, with their snackbar and prompts. Each takes a return id. */
+export function useStatusActions() {
+  const store = useStore();
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  const { showSnackbar } = useSnackbar();
+  return useMemo(
+    () => createStatusActions({ store, navigation, dialogs, showSnackbar }),
+    [store, navigation, dialogs, showSnackbar],
+  );
+}
