@@ -16,12 +16,15 @@ export function listRecentValues(returnItems, fieldName) {
     .map(([value]) => value);
 }
 
-/** Returns the first few `sellers` that contain `text`, other than `text` itself. */
+/** Returns the first few `sellers` that contain `text`, or none once `text` is one of them. */
 export function suggestSellers(sellers, text) {
+  if (sellers.includes(text)) {
+    return [];
+  }
   const searchText = normalizeSearchText(text).trim();
   const suggestions = [];
   for (const seller of sellers) {
-    if (seller !== text && normalizeSearchText(seller).includes(searchText)) {
+    if (normalizeSearchText(seller).includes(searchText)) {
       suggestions.push(seller);
     }
     if (suggestions.length === MAX_SUGGESTION_COUNT) {

@@ -1,6 +1,24 @@
-import { createChildTombstone, createReturnTombstone } from '../domain/records';
+import { getFractionDigits } from '../domain/moneyFormat';
+import { createChildTombstone, createReturnItem, createReturnTombstone } from '../domain/records';
 import { selectCodesOfReturn, selectPhotosOfReturn, selectReturnItem } from './recordSelectors';
 import { saveRecords } from './saveRecords';
+import { selectDefaultCurrency } from './settings';
+
+/** Returns the live return `returnId`, or a blank unsaved one when `returnId` is undefined. */
+export function getEditableReturnItem(returnId) {
+  return (_dispatch, getState, { services }) => {
+    if (returnId !== undefined) {
+      return selectReturnItem(getState(), returnId);
+    }
+    const currency = selectDefaultCurrency(getState());
+    return createReturnItem({
+      id: services.ids.createId(),
+      currency,
+      fractionDigits: getFractionDigits(currency),
+      createdAt: services.clock.now(),
+    });
+  };
+}
 
 /** Writes `changes` onto the latest version. Does nothing when the return is deleted. */
 export function updateReturnItem(returnId, changes) {

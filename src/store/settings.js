@@ -9,6 +9,7 @@ export function createDefaultSettings({ ids, locale }) {
     defaultCurrency: locale.getLocale().currencyCode ?? FALLBACK_CURRENCY,
     showClosed: false,
     areRemindersEnabled: true,
+    hasDeclinedReminders: false,
     lastSyncAt: null,
     syncChangeToken: null,
   };

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeLocale } from '../../dev/fakes/fakeLocale';
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import { waitUntilLoaded } from '../../dev/waitUntilLoaded';
 import { createAppStore } from '../../src/store/createAppStore';
 import { buildEntryKey } from '../../src/store/persistence/storageKeys';
-import { selectIsLoaded } from '../../src/store/storageStatusSlice';
 
 /** Returns a fake storage that holds `settings` and the arrays of records in `recordsByKind`. */
 export function createSeededStorage({ settings = {}, ...recordsByKind } = {}) {
@@ -30,16 +30,7 @@ export function createStoreServices(overrides) {
   };
 }
 
-export function waitUntilLoaded(store) {
-  return new Promise((resolve) => {
-    const unsubscribe = store.subscribe(() => {
-      if (selectIsLoaded(store.getState())) {
-        unsubscribe();
-        resolve();
-      }
-    });
-  });
-}
+export { waitUntilLoaded };
 
 /** Returns the real store, with its real persistence, once it has read `services.storage`. */
 export async function loadStore(serviceOverrides) {

@@ -15,6 +15,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
 
+// The test renderer has no native view tags.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // Any console warning or error fails the test that caused it.
 let consoleMessages;
 

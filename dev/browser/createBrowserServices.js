@@ -1,0 +1,56 @@
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { version } from '../../package.json';
+import { appState } from '../../src/services/appState';
+import { clock } from '../../src/services/clock';
+import { createFakeBrightness } from '../fakes/fakeBrightness';
+import { fakeDatePicker } from '../fakes/fakeDatePicker';
+import { createFakeDialogs } from '../fakes/fakeDialogs';
+import { createFakeLocale } from '../fakes/fakeLocale';
+import { createFakeNotifications } from '../fakes/fakeNotifications';
+import { createBrowserCloudDrive } from './browserCloudDrive';
+import { createBrowserDocumentPicker } from './browserDocumentPicker';
+import { loadBrowserFiles } from './browserFiles';
+import { createBrowserImagePicker } from './browserImagePicker';
+import { createBrowserImageProcessor } from './browserImageProcessor';
+import { createBrowserSharing } from './browserSharing';
+import { createBrowserStorage } from './browserStorage';
+
+function doNothing() {}
+
+/** `query` holds the preview's query parameters, which docs/development.md lists. */
+export async function createBrowserServices(query) {
+  const { deviceName = 'default' } = query;
+  const dialogs = createFakeDialogs();
+  const files = await loadBrowserFiles(deviceName);
+  return {
+    appState,
+    appVersion: version,
+    brightness: createFakeBrightness(),
+    clipboard: { copyText: setStringAsync },
+    clock,
+    cloudDrive: createBrowserCloudDrive({
+      files,
+      cloudFault: query.cloudFault,
+      provider: query.cloudProvider,
+    }),
+    datePicker: fakeDatePicker,
+    dialogs,
+    documentPicker: createBrowserDocumentPicker(files),
+    files,
+    haptics: { playImpact: doNothing, playSuccess: doNothing },
+    ids: { createId: randomUUID },
+    imagePicker: createBrowserImagePicker(files, {
+      isCameraDenied: query.cameraPermission === 'denied',
+    }),
+    imageProcessor: createBrowserImageProcessor(files),
+    locale: createFakeLocale(),
+    notifications: createFakeNotifications({ permission: query.notificationPermission }),
+    sharing: createBrowserSharing({ files, dialogs }),
+    splashScreen: { hide: doNothing },
+    storage: createBrowserStorage(deviceName, query.storageFault),
+    systemSettings: {
+      open: () => dialogs.showMessage({ title: 'On a phone, this opens the system’s Settings' }),
+    },
+  };
+}

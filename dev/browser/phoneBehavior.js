@@ -1,0 +1,65 @@
+// Gives react-native-web the phone behavior that the app relies on.
+import { BackHandler, Dimensions, TextInput } from 'react-native';
+
+const DRAG_DISTANCE = 10;
+
+/** Escape acts as Android's back button. */
+function emulateBackButton() {
+  const handlers = [];
+  BackHandler.addEventListener = (_eventName, handler) => {
+    handlers.unshift(handler);
+    return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+  };
+  window.addEventListener('keydown', (event) => {
+    if (event.key === 'Escape') {
+      handlers.some((handler) => handler());
+    }
+  });
+}
+
+/** On a phone, a swipe cancels the press that began under it. */
+function cancelClickAfterDrag() {
+  let startEvent;
+  window.addEventListener('pointerdown', (event) => (startEvent = event), true);
+  window.addEventListener(
+    'click',
+    (event) => {
+      const isPointerClick = event.detail > 0;
+      if (
+        isPointerClick &&
+        Math.hypot(event.x - startEvent.x, event.y - startEvent.y) > DRAG_DISTANCE
+      ) {
+        event.stopPropagation();
+      }
+    },
+    true,
+  );
+}
+
+function addStyles(css) {
+  document.head.append(Object.assign(document.createElement('style'), { textContent: css }));
+}
+
+/** Chromium applies `text-size-adjust` under mobile emulation only. Icons do not scale. */
+function applyFontScale(fontScale) {
+  const setFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
+  setFontScale();
+  Dimensions.addEventListener('change', setFontScale);
+  addStyles(`
+    body, input, textarea { text-size-adjust: ${fontScale * 100}% !important; }
+    [style*="material-community"], [data-testid="system calendar"] { text-size-adjust: 100%; }
+  `);
+}
+
+export function emulatePhoneBehavior({ fontScale }) {
+  emulateBackButton();
+  cancelClickAfterDrag();
+  applyFontScale(fontScale);
+  // The bottom sheet's text input calls this on blur.
+  TextInput.State.currentlyFocusedInput = () => null;
+  // Fields draw their own focus ring, and a phone's switch keeps its thumb color when on.
+  addStyles(`
+    input, textarea { outline: none; }
+    div:has(+ input[role="switch"]) { background-color: white !important; }
+  `);
+}

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ScreenTitle } from '../../components/ScreenTitle';
+import { SyncProgress } from '../../components/SyncProgress';
+import { selectHasReturns } from '../../store/listSelectors';
+import { CorruptRecordsBanner } from './CorruptRecordsBanner';
+import { ListFilters } from './ListFilters';
+import { OpenTotalCard } from './OpenTotalCard';
+import { SyncBanner } from './SyncBanner';
+
+export function ListHeader() {
+  const hasReturns = useSelector(selectHasReturns);
+  return (
+    <View style={styles.header}>
+      <ScreenTitle>Returns</ScreenTitle>
+      <CorruptRecordsBanner />
+      <SyncBanner />
+      <SyncProgress />
+      <OpenTotalCard />
+      {hasReturns && <ListFilters />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 12, paddingBottom: 8 },
+});

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Screen } from '../../components/Screen';
+import { SCREEN_MARGIN } from '../../constants/theme';
+import { useManualSync } from '../../hooks/useManualSync';
+import { selectHasReturns, selectListRows } from '../../store/listSelectors';
+import { selectSearchQuery } from '../../store/viewSlice';
+import { AddReturnButton } from './AddReturnButton';
+import { EmptyList } from './EmptyList';
+import { GroupHeader } from './GroupHeader';
+import { ListHeader } from './ListHeader';
+import { ReturnRow } from './ReturnRow';
+
+// By default FlashList follows the top row, which would scroll the list when that row advances.
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+const getRowKey = (row) => row.key;
+const getRowType = (row) => row.type;
+
+/** On a tablet it is the side pane, and `selectedReturnId` is the return shown beside it. */
+export function ReturnsListScreen({ isSidePane = false, selectedReturnId }) {
+  const navigation = useNavigation();
+  // The search field updates first, and the rows follow.
+  const query = useDeferredValue(useSelector(selectSearchQuery));
+  const { rows, hiddenClosedCount } = useSelector((state) => selectListRows(state, query));
+  const hasReturns = useSelector(selectHasReturns);
+  const { isSyncing, syncNow } = useManualSync();
+  const closeOpenRowRef = useRef(null);
+
+  const renderRow = useCallback(
+    ({ item: row }) =>
+      row.type === 'header' ? (
+        <GroupHeader status={row.status} count={row.count} />
+      ) : (
+        <ReturnRow
+          returnItem={row.returnItem}
+          isSelected={row.key === selectedReturnId}
+          closeOpenRowRef={closeOpenRowRef}
+        />
+      ),
+    [selectedReturnId],
+  );
+
+  const addReturn = () => navigation.navigate('EditReturn', {});
+
+  return (
+    <Screen
+      isSidePane={isSidePane}
+      floatingAction={hasReturns && <AddReturnButton onPress={addReturn} />}
+    >
+      <FlashList
+        testID="returns list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        ListHeaderComponent={ListHeader}
+        ListEmptyComponent={
+          <EmptyList query={query} hiddenClosedCount={hiddenClosedCount} onAdd={addReturn} />
+        }
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        refreshing={isSyncing}
+        onRefresh={syncNow}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={() => closeOpenRowRef.current?.()}
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row scrolls clear of the add button.
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 88 },
+});
