@@ -1,12 +1,14 @@
+import { hasFiredOn, updateReminderHistory } from '../domain/reminderHistory';
 import { isReminderDue, planReminders } from '../domain/reminderPlan';
 import { selectLiveReturnItems, selectReturnItem } from './recordSelectors';
 import { setReminderStatus } from './reminderStatusSlice';
-import { selectSettings } from './settings';
+import { selectSettings, updateSettings } from './settings';
 import { selectFormatters } from './viewSlice';
+
+const selectHistory = (state) => selectSettings(state).reminderHistory ?? {};
 
 function isUpToDate(entry, reminder) {
   return (
-    entry !== undefined &&
     !entry.isStale &&
     Object.keys(reminder).every((field) => entry.reminder[field] === reminder[field])
   );
@@ -19,6 +21,7 @@ function computeChanges(state, entries, { now, timeZone }) {
   }).map((reminder) => ({ ...reminder, timeZone }));
   const plannedIds = new Set(reminders.map(({ id }) => id));
   const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  const history = selectHistory(state);
 
   // Android's inexact alarms can fire after their time, and canceling one would lose its reminder.
   function isAwaitingDelivery({ reminder }) {
@@ -26,13 +29,17 @@ function computeChanges(state, entries, { now, timeZone }) {
     return returnItem !== undefined && isReminderDue(reminder, returnItem, now);
   }
 
+  function needsScheduling(reminder) {
+    const entry = entriesById.get(reminder.id);
+    return entry ? !isUpToDate(entry, reminder) : !hasFiredOn(history, reminder.date, now);
+  }
+
   return {
     entriesToCancel: entries.filter(
       (entry) => !plannedIds.has(entry.id) && !isAwaitingDelivery(entry),
     ),
-    remindersToSchedule: reminders.filter(
-      (reminder) => !isUpToDate(entriesById.get(reminder.id), reminder),
-    ),
+    remindersToSchedule: reminders.filter(needsScheduling),
+    reminderHistory: updateReminderHistory(history, reminders, now),
   };
 }
 
@@ -41,19 +48,21 @@ function computeChanges(state, entries, { now, timeZone }) {
  * Rejects with the first error, after it has attempted every change.
  */
 export function reconcileReminders() {
-  return async (dispatch, getState, { services: { notifications, clock } }) => {
+  return async (dispatch, getState, { services }) => {
+    const { notifications, clock } = services;
     const permission = await notifications.getPermission();
     dispatch(setReminderStatus({ permission }));
     const entries = await notifications.listScheduled();
 
     const state = getState();
-    const { entriesToCancel, remindersToSchedule } =
-      permission === 'granted' && selectSettings(state).areRemindersEnabled
-        ? computeChanges(state, entries, {
-            now: clock.now(),
-            timeZone: notifications.getTimeZone(),
-          })
-        : { entriesToCancel: entries, remindersToSchedule: [] };
+    const isActive = permission === 'granted' && selectSettings(state).areRemindersEnabled;
+    const { entriesToCancel, remindersToSchedule, reminderHistory } = isActive
+      ? computeChanges(state, entries, { now: clock.now(), timeZone: notifications.getTimeZone() })
+      : { entriesToCancel: entries, remindersToSchedule: [], reminderHistory: {} };
+
+    if (JSON.stringify(reminderHistory) !== JSON.stringify(selectHistory(state))) {
+      dispatch(updateSettings({ reminderHistory }));
+    }
 
     // Cancellations go first, so that the count never passes the limit of iOS.
     const errors = [];

@@ -1,3 +1,4 @@
+/** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { createFakeAppState } from '../../dev/fakes/fakeAppState';
 import { createFakeNotifications } from '../../dev/fakes/fakeNotifications';
 import { addCalendarDays } from '../../src/domain/calendarDates';
@@ -44,6 +45,7 @@ function enterForeground() {
 }
 
 beforeEach(() => {
+  global.setTimeZone('Asia/Tokyo');
   jest.useFakeTimers({ now: new Date('2027-01-10T12:00') });
   appState = createFakeAppState();
   notifications = createFakeNotifications({ permission: 'granted' });
@@ -120,6 +122,13 @@ describe('following changes', () => {
 });
 
 describe('changing only what differs', () => {
+  test('a reminder that the system lost is scheduled again', async () => {
+    await startScheduler([lamp]);
+    notifications.remindersById.clear();
+    await enterForeground();
+    expect(getSchedule()).toEqual(['2027-01-22 No refund yet: Desk lamp']);
+  });
+
   test('an edit of the notes schedules and cancels nothing', async () => {
     await startScheduler();
     await editReturn(jacket, { notes: 'Too small' });
@@ -164,6 +173,34 @@ describe('a reminder that is still pending after its time', () => {
     jest.setSystemTime(new Date('2027-01-23T08:00'));
     await enterForeground();
     expect(getSchedule()).toEqual([]);
+  });
+});
+
+describe('after travel from Tokyo to Los Angeles, where 9:00 comes again', () => {
+  async function arriveInLosAngeles() {
+    global.setTimeZone('America/Los_Angeles');
+    notifications.system.timeZone = 'America/Los_Angeles';
+    jest.setSystemTime(new Date('2027-01-17T06:00'));
+    await enterForeground();
+  }
+
+  test('a reminder that fired in Tokyo is not scheduled again', async () => {
+    await startScheduler([jacket]);
+    jest.setSystemTime(new Date('2027-01-17T09:05'));
+    notifications.remindersById.delete(`${jacket.id}:deadlineSoon`);
+    await enterForeground();
+    await arriveInLosAngeles();
+    await enterForeground();
+    expect(getSchedule()).toEqual(['2027-01-20 Last day: Blue jacket']);
+  });
+
+  test('a reminder that has not fired moves to Los Angeles', async () => {
+    await startScheduler([jacket]);
+    await arriveInLosAngeles();
+    expect(notifications.remindersById.get(`${jacket.id}:deadlineSoon`)).toMatchObject({
+      date: '2027-01-17',
+      timeZone: 'America/Los_Angeles',
+    });
   });
 });
 
