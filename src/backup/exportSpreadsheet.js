@@ -2,6 +2,19 @@ import { toCalendarDate } from '../domain/calendarDates';
 import { buildReturnsCsv } from '../domain/returnsCsv';
 import { getTemporaryUri, writeTemporaryFile } from './temporaryFiles';
 
+/** A typed array sorts natively. A comparator function takes more than a frame at 5,000 returns. */
+async function sortByCreation(returnItems, task) {
+  const itemsByTimestamp = new Map();
+  for (const returnItem of returnItems) {
+    const items = itemsByTimestamp.get(returnItem.createdAt) ?? [];
+    items.push(returnItem);
+    itemsByTimestamp.set(returnItem.createdAt, items);
+  }
+  await task.advance();
+  const timestamps = new Float64Array([...itemsByTimestamp.keys()]).sort();
+  return [...timestamps].flatMap((timestamp) => itemsByTimestamp.get(timestamp));
+}
+
 /** Writes `returnItems` to a temporary CSV file, oldest first, and returns its URI. */
 export async function exportSpreadsheet(returnItems, { files, clock, locale }, task) {
   const uri = getTemporaryUri(files, `Boxback-returns-${toCalendarDate(clock.now())}.csv`);
@@ -9,7 +22,7 @@ export async function exportSpreadsheet(returnItems, { files, clock, locale }, t
   const textEncoder = new TextEncoder();
 
   task.startPhase('exporting', returnItems.length);
-  const sortedItems = [...returnItems].sort((first, second) => first.createdAt - second.createdAt);
+  const sortedItems = await sortByCreation(returnItems, task);
   await task.advance();
   await writeTemporaryFile(files, uri, (writer) => {
     function writeRows(batch, batchIndex) {

@@ -19,6 +19,7 @@ function createChangeSet() {
     copiedPhotos: [],
     // What the user will see change.
     counts: mapKinds(() => ({ added: 0, updated: 0, removed: 0 })),
+    removedReturns: [],
     photoWithoutImageCount: 0,
   };
 }
@@ -64,6 +65,9 @@ export async function planRestore(state, backup, files) {
     if (isNewerThanLocal(state, 'returnItems', returnItem)) {
       mergedReturns.set(returnItem.id, returnItem);
       addRecord(changes, 'mergedRecords', 'returnItems', returnItem, true);
+      if (getChangeType(state.returnItems[returnItem.id], returnItem) === 'removed') {
+        changes.removedReturns.push(state.returnItems[returnItem.id]);
+      }
     } else if (isLiveRecord(returnItem) && !isLiveRecord(state.returnItems[returnItem.id])) {
       deletedReturnIds.add(returnItem.id);
       addRecord(deletedReturnChanges, 'undeletedRecords', 'returnItems', returnItem, true);
@@ -124,7 +128,8 @@ export function summarizeChanges(changeSets) {
     }
     photoWithoutImageCount += changeSet.photoWithoutImageCount;
   }
-  return { counts, changeCount, photoWithoutImageCount };
+  const removedReturns = changeSets.flatMap((changeSet) => changeSet.removedReturns);
+  return { counts, changeCount, removedReturns, photoWithoutImageCount };
 }
 
 export function getChosenChanges({ changes, deletedReturnChanges }, includesDeletedReturns) {

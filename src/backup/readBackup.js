@@ -137,7 +137,7 @@ export async function readBackup(pickedDocument, { files, ids }, task) {
   let reader;
   try {
     task.startPhase('opening');
-    await copyToCache(pickedDocument, archiveUri, files);
+    await task.waitFor(copyToCache(pickedDocument, archiveUri, files));
     const archiveByteCount = files.getByteCount(archiveUri);
     assertWithinLimit(archiveByteCount, MAX_ARCHIVE_BYTE_COUNT, 'archiveTooLarge');
     reader = files.openReader(archiveUri);

@@ -8,9 +8,9 @@ const BATCH_SIZE = 50;
 
 /**
  * Paces one long operation: it yields the JavaScript thread, reports progress and ends the
- * operation when `signal` aborts. `onProgress` receives `{ phase, percent }`.
+ * operation when the optional `signal` aborts. `onProgress` receives `{ phase, percent }`.
  */
-export function createTask({ signal, onProgress }) {
+export function createTask({ signal = new AbortController().signal, onProgress }) {
   let phase;
   let totalAmount;
   let completedAmount;
@@ -54,7 +54,7 @@ export function createTask({ signal, onProgress }) {
     assertNotAborted();
   }
 
-  /** Awaits work that cannot be canceled, but stops waiting when `signal` aborts. */
+  /** Resolves to the result of `promise`, but stops waiting when `signal` aborts. */
   async function waitFor(promise) {
     assertNotAborted();
     let handleAbort;
@@ -62,12 +62,11 @@ export function createTask({ signal, onProgress }) {
       handleAbort = resolve;
       signal.addEventListener('abort', handleAbort);
     });
-    try {
-      await Promise.race([promise, abortion]);
-    } finally {
-      signal.removeEventListener('abort', handleAbort);
-    }
+    const result = await Promise.race([promise, abortion]).finally(() =>
+      signal.removeEventListener('abort', handleAbort),
+    );
     assertNotAborted();
+    return result;
   }
 
   /** Each element counts as `amountPerElement` of the phase's total. */

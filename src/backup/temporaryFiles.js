@@ -8,8 +8,12 @@ export function getTemporaryUri(files, fileName) {
 
 /** Runs at launch, for a shared spreadsheet and for whatever an interrupted run left. */
 export function deleteTemporaryFiles(files) {
-  for (const fileName of files.listFileNames(files.getCacheUri(TEMPORARY_DIRECTORY))) {
-    files.deleteFile(getTemporaryUri(files, fileName));
+  try {
+    for (const fileName of files.listFileNames(files.getCacheUri(TEMPORARY_DIRECTORY))) {
+      files.deleteFile(getTemporaryUri(files, fileName));
+    }
+  } catch {
+    // A failed cleanup must not fail a launch. The next launch finds the files again.
   }
 }
 

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { BackupScreen } from '../screens/Backup/BackupScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 
@@ -8,6 +9,7 @@ export function SettingsStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );

@@ -159,6 +159,16 @@ describe('a file that the picker did not copy', () => {
     expect(files.contents.get(pickedDocument.uri)).toBe(archive);
   });
 
+  test('can be canceled while it is copied', async () => {
+    const { files, services } = await createDevice();
+    files.copyFile = () => new Promise(() => {});
+    const controller = new AbortController();
+    const task = createTestTask({ signal: controller.signal });
+    const reading = readBackup(pickedDocument, services, task);
+    controller.abort();
+    await expect(reading).rejects.toMatchObject({ code: 'canceled' });
+  });
+
   test('is refused above 4 GB before it is copied', async () => {
     const { services } = await createDevice();
     const reading = readBackup(

@@ -9,8 +9,8 @@ import { createTask } from '../../src/backup/task';
 import { createSeededStorage, createStoreServices, loadStore } from './loadStore';
 import { buildItemPhoto, buildReturnCode, buildReturnItem } from './recordBuilders';
 
-export function createTestTask({ signal = new AbortController().signal, onProgress } = {}) {
-  return createTask({ signal, onProgress: onProgress ?? (() => {}) });
+export function createTestTask({ signal, onProgress = () => {} } = {}) {
+  return createTask({ signal, onProgress });
 }
 
 /** Incompressible bytes, like a JPEG's, that depend only on the arguments. */

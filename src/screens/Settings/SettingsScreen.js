@@ -9,6 +9,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SwitchRow } from '../../components/SwitchRow';
 import { STATUSES } from '../../constants/statuses';
 import { selectDefaultCurrency, selectShowClosed, updateSettings } from '../../store/settings';
+import { ExportRow } from './ExportRow';
 import { RemindersRow } from './RemindersRow';
 import { SettingsGroup } from './SettingsGroup';
 import { SyncGroup } from './SyncGroup';
@@ -38,6 +39,14 @@ export function SettingsScreen({ navigation }) {
             onValueChange={(value) => dispatch(updateSettings({ showClosed: value }))}
           />
           <RemindersRow />
+        </SettingsGroup>
+        <SettingsGroup title="Your data">
+          <ListRow
+            icon="tray-arrow-up"
+            title="Back up or restore"
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <ExportRow />
         </SettingsGroup>
         <SettingsGroup title="Boxback">
           <ListRow

@@ -1,0 +1,26 @@
+import { BackupReadyStep } from './BackupReadyStep';
+import { FailedStep } from './FailedStep';
+import { PreviewStep } from './PreviewStep';
+import { ProgressStep } from './ProgressStep';
+import { RestoredStep } from './RestoredStep';
+import { StartStep } from './StartStep';
+import { useBackupFlow } from './useBackupFlow';
+
+const STEP_COMPONENTS = {
+  backupReady: BackupReadyStep,
+  preview: PreviewStep,
+  restored: RestoredStep,
+  failed: FailedStep,
+};
+
+export function BackupScreen() {
+  const { step, progress, isCancelable, startBackup, startRestore, closeFlow } = useBackupFlow();
+  if (step) {
+    const Step = STEP_COMPONENTS[step.name];
+    return <Step {...step} onClose={closeFlow} />;
+  }
+  if (progress) {
+    return <ProgressStep {...progress} isCancelable={isCancelable} onCancel={closeFlow} />;
+  }
+  return <StartStep onBackUp={startBackup} onRestore={startRestore} />;
+}

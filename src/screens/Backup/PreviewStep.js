@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getChosenChanges, summarizeChanges } from '../../backup/planRestore';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { RowCard } from '../../components/Card';
+import { SwitchRow } from '../../components/SwitchRow';
+import { formatQuantity } from '../../domain/textRules';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFormatters } from '../../hooks/useFormatters';
+import { BackupFrame } from './BackupFrame';
+import { ChangeSummary } from './ChangeSummary';
+import { describeReturns } from './describeReturns';
+
+function getTexts(hasChanges, hasDeletedReturns) {
+  if (hasChanges || hasDeletedReturns) {
+    return {
+      title: 'Restore this backup?',
+      note: hasChanges
+        ? 'Anything newer on this device is kept.'
+        : 'Everything else in this backup is already here.',
+    };
+  }
+  return {
+    title: 'Nothing to restore',
+    note: 'This device already has everything in this backup, or a newer version of it.',
+  };
+}
+
+export function PreviewStep({ plan, fileName, createdAt, onContinue, onClose }) {
+  const { formatTimestamp } = useFormatters();
+  const [includesDeletedReturns, setIncludesDeletedReturns] = useState(false);
+  const summary = summarizeChanges(getChosenChanges(plan, includesDeletedReturns));
+  const deletedReturns = plan.deletedReturnChanges.undeletedRecords.returnItems;
+  const hasChanges = summary.changeCount > 0;
+  const hasDeletedReturns = deletedReturns.length > 0;
+  const { title, note } = getTexts(hasChanges, hasDeletedReturns);
+  useAnnouncement(title);
+
+  const choiceActions = [
+    <Button key="cancel" variant="secondary" label="Cancel" onPress={onClose} />,
+    <Button
+      key="restore"
+      icon="backup-restore"
+      label="Restore"
+      isDisabled={!hasChanges}
+      onPress={() => onContinue({ includesDeletedReturns })}
+    />,
+  ];
+  const doneActions = [<Button key="done" label="Done" onPress={onClose} />];
+
+  return (
+    <BackupFrame actions={hasChanges || hasDeletedReturns ? choiceActions : doneActions}>
+      <View style={styles.heading}>
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {`${fileName}\nMade ${formatTimestamp(createdAt)}`}
+        </AppText>
+      </View>
+      {hasDeletedReturns && (
+        <RowCard>
+          <SwitchRow
+            icon="delete-restore"
+            title={`Bring back ${formatQuantity(deletedReturns.length, 'deleted return')}`}
+            subtitle={`Deleted since this backup: ${describeReturns(deletedReturns)}`}
+            value={includesDeletedReturns}
+            onValueChange={setIncludesDeletedReturns}
+          />
+        </RowCard>
+      )}
+      <ChangeSummary summary={summary} isDone={false} />
+      <AppText color="textSecondary">{note}</AppText>
+    </BackupFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 4, paddingVertical: 4 },
+});
