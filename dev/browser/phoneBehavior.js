@@ -57,9 +57,15 @@ export function emulatePhoneBehavior({ fontScale }) {
   applyFontScale(fontScale);
   // The bottom sheet's text input calls this on blur.
   TextInput.State.currentlyFocusedInput = () => null;
-  // Fields draw their own focus ring, and a phone's switch keeps its thumb color when on.
+  // Fields draw their own focus ring, and switches take a phone's shape.
   addStyles(`
     input, textarea { outline: none; }
-    div:has(+ input[role="switch"]) { background-color: white !important; }
+    div:has(> input[role="switch"]) { width: 48px !important; height: 28px !important; }
+    div:has(+ div + input[role="switch"]) { height: 100%; border-radius: 14px !important; }
+    div:has(+ input[role="switch"]) {
+      width: 24px !important; height: 24px !important; margin: 2px !important;
+      inset-inline-start: 0 !important; background-color: white !important;
+    }
+    div:has(+ input[role="switch"]:checked) { inset-inline-start: 20px !important; }
   `);
 }

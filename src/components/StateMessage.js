@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     gap: 20,
     paddingVertical: 32,
   },
-  texts: { gap: 8, width: '100%', maxWidth: 320 },
+  texts: { gap: 8, width: '100%', maxWidth: 296 },
   actions: { gap: 8, minWidth: 112, maxWidth: '100%' },
 });

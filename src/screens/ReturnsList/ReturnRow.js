@@ -13,7 +13,7 @@ import { SwipeableRow } from './SwipeableRow';
 export const ReturnRow = memo(function ReturnRowContent({
   returnItem,
   isSelected,
-  closeOpenRowRef,
+  openRowTracker,
 }) {
   const { id, status } = returnItem;
   const navigation = useNavigation();
@@ -51,7 +51,7 @@ export const ReturnRow = memo(function ReturnRowContent({
       rowKey={id}
       leadingAction={advanceAction}
       trailingActions={trailingActions}
-      closeOpenRowRef={closeOpenRowRef}
+      openRowTracker={openRowTracker}
     >
       <ReturnCard
         returnItem={returnItem}

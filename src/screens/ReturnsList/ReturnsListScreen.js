@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useRef } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen';
@@ -12,6 +12,7 @@ import { AddReturnButton } from './AddReturnButton';
 import { EmptyList } from './EmptyList';
 import { GroupHeader } from './GroupHeader';
 import { ListHeader } from './ListHeader';
+import { createOpenRowTracker } from './openRowTracker';
 import { ReturnRow } from './ReturnRow';
 
 // By default FlashList follows the top row, which would scroll the list when that row advances.
@@ -28,7 +29,7 @@ export function ReturnsListScreen({ isSidePane = false, selectedReturnId }) {
   const { rows, hiddenClosedCount } = useSelector((state) => selectListRows(state, query));
   const hasReturns = useSelector(selectHasReturns);
   const { isSyncing, syncNow } = useManualSync();
-  const closeOpenRowRef = useRef(null);
+  const [openRowTracker] = useState(createOpenRowTracker);
 
   const renderRow = useCallback(
     ({ item: row }) =>
@@ -38,10 +39,10 @@ export function ReturnsListScreen({ isSidePane = false, selectedReturnId }) {
         <ReturnRow
           returnItem={row.returnItem}
           isSelected={row.key === selectedReturnId}
-          closeOpenRowRef={closeOpenRowRef}
+          openRowTracker={openRowTracker}
         />
       ),
-    [selectedReturnId],
+    [selectedReturnId, openRowTracker],
   );
 
   const addReturn = () => navigation.navigate('EditReturn', {});
@@ -66,7 +67,7 @@ export function ReturnsListScreen({ isSidePane = false, selectedReturnId }) {
         onRefresh={syncNow}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        onScrollBeginDrag={() => closeOpenRowRef.current?.()}
+        onScrollBeginDrag={openRowTracker.closeOpenRow}
         contentContainerStyle={styles.content}
       />
     </Screen>

@@ -11,14 +11,7 @@ const ACTION_WIDTH = 88;
 const LARGE_TEXT_ACTION_WIDTH = 190;
 const LEADING_OVERDRAG = 32;
 
-/** `closeOpenRowRef` is shared by the list's rows, so that only one is open at a time. */
-export function SwipeableRow({
-  rowKey,
-  leadingAction,
-  trailingActions,
-  closeOpenRowRef,
-  children,
-}) {
+export function SwipeableRow({ rowKey, leadingAction, trailingActions, openRowTracker, children }) {
   const { haptics } = useServices();
   const { isLargeText } = useLayoutMode();
   // At large text sizes the trailing actions stack.
@@ -30,7 +23,7 @@ export function SwipeableRow({
     rowKey,
     leadingWidth: leadingAction ? widths.action + LEADING_OVERDRAG : 0,
     trailingWidth: widths.trailing,
-    closeOpenRowRef,
+    openRowTracker,
     onCommit() {
       haptics.playImpact();
       leadingAction?.run();

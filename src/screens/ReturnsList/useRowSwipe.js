@@ -15,7 +15,7 @@ const TIMING = { duration: TRANSITION_MS };
  * The swipe gesture of one row. A positive offset reveals the leading side, and releasing past
  * COMMIT_OFFSET calls `onCommit`. A negative one opens the trailing side until `closeRow`.
  */
-export function useRowSwipe({ rowKey, leadingWidth, trailingWidth, closeOpenRowRef, onCommit }) {
+export function useRowSwipe({ rowKey, leadingWidth, trailingWidth, openRowTracker, onCommit }) {
   const direction = I18nManager.isRTL ? -1 : 1;
   const offset = useSharedValue(0);
   const startOffset = useSharedValue(0);
@@ -36,10 +36,7 @@ export function useRowSwipe({ rowKey, leadingWidth, trailingWidth, closeOpenRowR
   }, [offset]);
 
   function startDrag() {
-    if (closeOpenRowRef.current !== closeRow) {
-      closeOpenRowRef.current?.();
-      closeOpenRowRef.current = closeRow;
-    }
+    openRowTracker.setOpenRow(closeRow);
     setPhase('dragging');
   }
 
