@@ -125,5 +125,7 @@ export async function createBackup(state, { files, clock, requestPhotoDownload }
   const { byteCount, omittedPhotos } = await writeTemporaryFile(files, uri, (writer) =>
     writeArchive({ writer, recordsByKind, photos, createdAt, files, task }),
   );
-  return { uri, fileName, byteCount, omittedPhotos };
+  // The user cannot see a photo whose return is deleted or has not synced yet.
+  const isVisible = (photo) => isLiveRecord(state.returnItems[photo.returnId]);
+  return { uri, fileName, byteCount, omittedPhotos: omittedPhotos.filter(isVisible) };
 }

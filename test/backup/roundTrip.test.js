@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { deleteReturnItem } from '../../src/store/returnThunks';
+import { saveRecords } from '../../src/store/saveRecords';
 import {
   backUpDevice,
   buildArchive,
@@ -101,6 +102,21 @@ describe('createBackup', () => {
     const data = { ...buildReturnWithChildren(), images: {} };
     const { omittedPhotos } = await backUpDevice(await createDevice(data));
     expect(omittedPhotos).toEqual(data.itemPhotos);
+  });
+
+  test('does not report the missing image of a hidden photo', async () => {
+    const device = await createDevice({ itemPhotos: [buildItemPhoto()] });
+    expect((await backUpDevice(device)).omittedPhotos).toEqual([]);
+  });
+
+  test('refuses a document above the limit and deletes the file', async () => {
+    const returnItems = Array.from({ length: 65 }, () =>
+      buildReturnItem({ notes: 'x'.repeat(1e6) }),
+    );
+    const device = await createDevice();
+    device.store.dispatch(saveRecords({ returnItems }));
+    await expect(backUpDevice(device)).rejects.toMatchObject({ code: 'tooManyRecords' });
+    expect(device.files.contents.size).toBe(0);
   });
 
   test('omits a damaged image, so that the backup still restores', async () => {

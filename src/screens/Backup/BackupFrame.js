@@ -11,7 +11,7 @@ export function BackupFrame({ actions, children }) {
   const buttons = actions && <Columns>{actions}</Columns>;
   return (
     <Screen
-      header={<ScreenHeader title="Back up or restore" />}
+      header={<ScreenHeader title="Backup" />}
       footer={buttons && !isLargeText && <PinnedActions>{buttons}</PinnedActions>}
     >
       <ScrollContent>

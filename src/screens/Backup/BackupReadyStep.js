@@ -24,7 +24,7 @@ const COMPLETE_MESSAGE = {
   icon: 'check',
   tone: 'refunded',
   title: 'Your backup is ready',
-  message: 'Save it outside Boxback, such as in your files or your cloud drive.',
+  message: 'Save it to your files or your cloud drive. Boxback doesn’t keep a copy.',
 };
 
 function buildIncompleteMessage(photoCount) {
@@ -33,7 +33,7 @@ function buildIncompleteMessage(photoCount) {
     tone: 'warning',
     title: `${formatQuantity(photoCount, 'photo')} left out`,
     message:
-      'This backup has everything except photos that are missing or damaged on this device. To include them, let Boxback sync and back up again.',
+      'Everything is in this backup except photos that are missing or damaged on this device. To include them, sync and back up again.',
   };
 }
 

@@ -4,11 +4,13 @@ import { PreviewStep } from './PreviewStep';
 import { ProgressStep } from './ProgressStep';
 import { RestoredStep } from './RestoredStep';
 import { StartStep } from './StartStep';
+import { UpToDateStep } from './UpToDateStep';
 import { useBackupFlow } from './useBackupFlow';
 
 const STEP_COMPONENTS = {
   backupReady: BackupReadyStep,
   preview: PreviewStep,
+  upToDate: UpToDateStep,
   restored: RestoredStep,
   failed: FailedStep,
 };

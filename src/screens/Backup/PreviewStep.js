@@ -12,20 +12,7 @@ import { BackupFrame } from './BackupFrame';
 import { ChangeSummary } from './ChangeSummary';
 import { describeReturns } from './describeReturns';
 
-function getTexts(hasChanges, hasDeletedReturns) {
-  if (hasChanges || hasDeletedReturns) {
-    return {
-      title: 'Restore this backup?',
-      note: hasChanges
-        ? 'Anything newer on this device is kept.'
-        : 'Everything else in this backup is already here.',
-    };
-  }
-  return {
-    title: 'Nothing to restore',
-    note: 'This device already has everything in this backup, or a newer version of it.',
-  };
-}
+const TITLE = 'Restore this backup?';
 
 export function PreviewStep({ plan, fileName, createdAt, onContinue, onClose }) {
   const { formatTimestamp } = useFormatters();
@@ -33,11 +20,9 @@ export function PreviewStep({ plan, fileName, createdAt, onContinue, onClose }) 
   const summary = summarizeChanges(getChosenChanges(plan, includesDeletedReturns));
   const deletedReturns = plan.deletedReturnChanges.undeletedRecords.returnItems;
   const hasChanges = summary.changeCount > 0;
-  const hasDeletedReturns = deletedReturns.length > 0;
-  const { title, note } = getTexts(hasChanges, hasDeletedReturns);
-  useAnnouncement(title);
+  useAnnouncement(TITLE);
 
-  const choiceActions = [
+  const actions = [
     <Button key="cancel" variant="secondary" label="Cancel" onPress={onClose} />,
     <Button
       key="restore"
@@ -47,19 +32,18 @@ export function PreviewStep({ plan, fileName, createdAt, onContinue, onClose }) 
       onPress={() => onContinue({ includesDeletedReturns })}
     />,
   ];
-  const doneActions = [<Button key="done" label="Done" onPress={onClose} />];
 
   return (
-    <BackupFrame actions={hasChanges || hasDeletedReturns ? choiceActions : doneActions}>
+    <BackupFrame actions={actions}>
       <View style={styles.heading}>
         <AppText role="heading" variant="heading">
-          {title}
+          {TITLE}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
           {`${fileName}\nMade ${formatTimestamp(createdAt)}`}
         </AppText>
       </View>
-      {hasDeletedReturns && (
+      {deletedReturns.length > 0 && (
         <RowCard>
           <SwitchRow
             icon="delete-restore"
@@ -71,7 +55,11 @@ export function PreviewStep({ plan, fileName, createdAt, onContinue, onClose }) 
         </RowCard>
       )}
       <ChangeSummary summary={summary} isDone={false} />
-      <AppText color="textSecondary">{note}</AppText>
+      <AppText color="textSecondary">
+        {hasChanges
+          ? 'Anything newer on this device is kept.'
+          : 'Everything else in this backup is already here.'}
+      </AppText>
     </BackupFrame>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'react-redux';
 import { toBackupError } from '../../backup/BackupError';
 import { createBackup } from '../../backup/createBackup';
-import { planRestore } from '../../backup/planRestore';
+import { getChosenChanges, planRestore, summarizeChanges } from '../../backup/planRestore';
 import { discardBackup, readBackup } from '../../backup/readBackup';
 import { restoreBackup } from '../../backup/restoreBackup';
 import { createTask } from '../../backup/task';
@@ -64,6 +64,10 @@ export function useBackupFlow() {
       task.startPhase('comparing');
       await task.waitFor(syncController.syncNow());
       const plan = await task.waitFor(planRestore(store.getState(), backup, files));
+      if (summarizeChanges(getChosenChanges(plan, true)).changeCount === 0) {
+        setStep({ name: 'upToDate' });
+        return;
+      }
       const options = await waitForUser(task, {
         name: 'preview',
         plan,
