@@ -54,6 +54,7 @@ function ZoomViewport({ photo, uri, label, onZoomChange, onError }) {
         <Animated.View style={[styles.content, animatedStyle]}>
           {viewport.width > 0 && (
             <Image
+              testID="zoomable-image"
               source={files.getImageSource(uri)}
               contentFit="contain"
               allowDownscaling={false}

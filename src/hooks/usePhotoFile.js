@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
@@ -11,8 +12,10 @@ import { selectPhotoDownloadCount } from '../store/syncStatusSlice';
 export function usePhotoFile(photo) {
   const { files } = useServices();
   const syncController = useSyncController();
-  // The value is unused: a finished download only has to cause a render.
+  // Both values are unused. They cause a render after a download, and on coming back from a
+  // backup restore.
   useSelector((state) => selectPhotoDownloadCount(state, photo?.id));
+  useIsFocused();
 
   const uri = photo ? files.getDocumentUri(photo.localPath) : null;
   const hasFile = uri !== null && files.hasFile(uri);

@@ -80,7 +80,7 @@ test('a pinch zooms in', async ({ page }) => {
 test('a swipe moves to the next photo', async ({ page }) => {
   await openViewer(page, 3);
   await dragFingers(page, SWIPE_LEFT);
-  await expect(page.getByRole('heading', { name: 'Photo 2 of 3' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '2 of 3' })).toBeVisible();
   await expect.poll(async () => (await getImageBox(page)).x).toBeCloseTo(0, 0);
 });
 
@@ -92,7 +92,7 @@ test('a swipe on a zoomed photo pans to its edge and does not change the photo',
   await dragFingers(page, SWIPE_LEFT);
   await dragFingers(page, SWIPE_LEFT);
   await expect.poll(async () => (await getImageBox(page)).x).toBeCloseTo(-1.5 * SCREEN_WIDTH, 0);
-  await expect(page.getByRole('heading', { name: 'Photo 1 of 2' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '1 of 2' })).toBeVisible();
 });
 
 test('deleting the only photo empties the grid', async ({ page }) => {

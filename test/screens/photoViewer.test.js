@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeCloudDrive } from '../../dev/fakes/fakeCloudDrive';
 import { createFakeCloud } from '../../dev/fakes/fakeCloudDriveAccount';
 import { createFakeFiles } from '../../dev/fakes/fakeFiles';
@@ -8,9 +8,10 @@ import { createSyncController } from '../../src/sync/createSyncController';
 import { createFakeServices } from '../support/createFakeServices';
 import { loadStore } from '../support/loadStore';
 import { createFilesWithPhotos, hasPhotoFile } from '../support/photoFixtures';
-import { advanceTime } from '../support/renderApp';
+import { buildItemPhoto, buildReturnCode } from '../support/recordBuilders';
+import { advanceTime, renderApp } from '../support/renderApp';
 import { buildReturnPhotos, renderDetailWithPhotos, returnItem } from '../support/renderPhotos';
-import { answerDialog, getDialog, pressButton } from '../support/userActions';
+import { answerDialog, getDialog, openReturn, pressButton } from '../support/userActions';
 
 const SYNC_POLL_MS = 20_000;
 
@@ -22,7 +23,7 @@ async function openViewer(photoNumber, { storedPhotos = photos, services } = {})
   return app;
 }
 
-const queryTitle = () => screen.queryByRole('heading', { name: /^Photo \d+ of \d+$/ });
+const queryTitle = () => screen.queryByRole('heading', { name: /^\d+ of \d+$/ });
 
 async function deleteCurrentPhoto() {
   await pressButton('Delete photo');
@@ -42,7 +43,7 @@ test('the viewer opens on the tapped photo', async () => {
 test('Next photo moves forward and is disabled on the last photo', async () => {
   await openViewer(2);
   await pressButton('Next photo');
-  expect(queryTitle()).toHaveTextContent('Photo 3 of 3');
+  expect(queryTitle()).toHaveTextContent('3 of 3');
   expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
 });
 
@@ -67,6 +68,14 @@ test('a missing file shows a placeholder and cannot be shared', async () => {
   await openViewer(1, { services: { files: createFakeFiles() } });
   expect(screen.getByText('Not on this device yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
+});
+
+test('a file that cannot be decoded shows a message', async () => {
+  await openViewer(1, { storedPhotos: [photos[0]] });
+  const viewport = screen.getByRole('img', { name: 'Photo 1 of 1' });
+  fireEvent(viewport, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
+  fireEvent(screen.getByTestId('zoomable-image'), 'error', { nativeEvent: { error: 'Invalid' } });
+  expect(screen.getByText('Can’t show this image')).toBeOnTheScreen();
 });
 
 test('canceling the confirmation keeps the photo', async () => {
@@ -104,6 +113,44 @@ test('deleting the only photo returns to Return Detail', async () => {
   expect(screen.getByText('0 of 10')).toBeOnTheScreen();
 });
 
+describe('Show original', () => {
+  async function openOriginal({ hasSourceRecord }) {
+    const sourcePhoto = buildItemPhoto({
+      returnId: returnItem.id,
+      photoType: 'codeSource',
+      extension: 'png',
+    });
+    const itemPhotos = hasSourceRecord ? [...photos, sourcePhoto] : photos;
+    const app = await renderApp({
+      returnItems: [returnItem],
+      returnCodes: [buildReturnCode({ returnId: returnItem.id, sourcePhotoId: sourcePhoto.id })],
+      itemPhotos,
+      services: { files: createFilesWithPhotos(itemPhotos) },
+    });
+    await openReturn(returnItem.title);
+    await pressButton(/^Actions for/);
+    await pressButton('Show original');
+    return app;
+  }
+
+  test('has neither paging nor Delete', async () => {
+    await openOriginal({ hasSourceRecord: true });
+    expect(screen.getByRole('img', { name: 'Original image of the code' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^(Next|Delete) photo$/ })).toBeNull();
+  });
+
+  test('shares a PNG with its own MIME type', async () => {
+    const { services } = await openOriginal({ hasSourceRecord: true });
+    await pressButton('Share');
+    expect(services.sharing.shareFile.mock.lastCall[1].mimeType).toBe('image/png');
+  });
+
+  test('shows a placeholder while the record of the image has not arrived', async () => {
+    await openOriginal({ hasSourceRecord: false });
+    expect(screen.getByText('Not on this device yet')).toBeOnTheScreen();
+  });
+});
+
 describe('with a second device', () => {
   async function openViewerAndEditRemotely(photoNumber, remoteEdit) {
     const cloud = createFakeCloud();
@@ -124,7 +171,7 @@ describe('with a second device', () => {
 
   test('the viewer stays on its photo when an earlier one is deleted', async () => {
     const app = await openViewerAndEditRemotely(2, deletePhoto(photos[0].id));
-    expect(queryTitle()).toHaveTextContent('Photo 1 of 2');
+    expect(queryTitle()).toHaveTextContent('1 of 2');
     expect(await getSharedUri(app)).toContain(photos[1].id);
   });
 

@@ -10,7 +10,13 @@ import {
   returnItem,
   takePhoto,
 } from '../support/renderPhotos';
-import { answerDialog, getDialog, openReturn, pressButton } from '../support/userActions';
+import {
+  answerDialog,
+  getDialog,
+  openReturn,
+  openSettings,
+  pressButton,
+} from '../support/userActions';
 
 const SYNC_POLL_MS = 20_000;
 
@@ -176,5 +182,15 @@ test('a missing file shows a placeholder until sync has downloaded it', async ()
 
   cloudDrive.faults.unavailableReason = null;
   await advanceTime(2 * SYNC_POLL_MS);
+  expect(queryThumbnail()).not.toBeNull();
+});
+
+test('a file that was restored in Settings appears on coming back', async () => {
+  const [photo] = buildReturnPhotos(1);
+  const files = createFakeFiles();
+  await renderDetailWithPhotos([photo], { files });
+  await openSettings();
+  files.writeText(files.getDocumentUri(photo.localPath), 'restored');
+  await pressButton('Returns', 'tab');
   expect(queryThumbnail()).not.toBeNull();
 });

@@ -52,7 +52,7 @@ export function ItemPhotosViewer({ returnId, initialPhotoId }) {
   const photos = useSelector((state) => selectItemPhotos(state, returnId), shallowEqual);
   const [currentIndex, selectIndex] = useCurrentIndex(photos, initialPhotoId);
   const photo = returnItem && photos[currentIndex];
-  const title = photo && `Photo ${currentIndex + 1} of ${photos.length}`;
+  const title = photo && `${currentIndex + 1} of ${photos.length}`;
   useAnnouncement(title);
 
   if (!photo) {
