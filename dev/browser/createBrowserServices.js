@@ -4,6 +4,7 @@ import { version } from '../../package.json';
 import { appState } from '../../src/services/appState';
 import { clock } from '../../src/services/clock';
 import { createFakeBrightness } from '../fakes/fakeBrightness';
+import { createFakeCamera } from '../fakes/fakeCamera';
 import { fakeDatePicker } from '../fakes/fakeDatePicker';
 import { createFakeDialogs } from '../fakes/fakeDialogs';
 import { createFakeLocale } from '../fakes/fakeLocale';
@@ -11,6 +12,7 @@ import { createFakeNotifications } from '../fakes/fakeNotifications';
 import { createBrowserCloudDrive } from './browserCloudDrive';
 import { createBrowserDocumentPicker } from './browserDocumentPicker';
 import { loadBrowserFiles } from './browserFiles';
+import { createImageDecoder } from './browserImageDecoder';
 import { createBrowserImagePicker } from './browserImagePicker';
 import { createBrowserImageProcessor } from './browserImageProcessor';
 import { createBrowserSharing } from './browserSharing';
@@ -27,6 +29,11 @@ export async function createBrowserServices(query) {
     appState,
     appVersion: version,
     brightness: createFakeBrightness(),
+    camera: createFakeCamera({
+      permission: query.cameraPermission,
+      isAvailable: query.camera !== 'none',
+      decodeImage: createImageDecoder(files),
+    }),
     clipboard: { copyText: setStringAsync },
     clock,
     cloudDrive: createBrowserCloudDrive({

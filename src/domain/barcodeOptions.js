@@ -50,6 +50,8 @@ export function buildEncoderOptions(content) {
   if (symbology === 'code128') {
     // Code 128 is Latin-1. Without binarytext, bwip-js converts the text to UTF-8.
     options.binarytext = true;
+    // The default encoder takes U+00B0 to U+00B9 for digits: "°123" would scan as "0123".
+    options.newencoder = true;
   }
   if (
     symbology === 'pdf417' &&

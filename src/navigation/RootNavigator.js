@@ -5,8 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { SheetHost } from '../components/SheetHost';
 import { useTheme } from '../context/ThemeContext';
 import { useIdleEncoding } from '../hooks/useIdleEncoding';
+import { CodeDisplayScreen } from '../screens/CodeDisplay/CodeDisplayScreen';
+import { CreateCodeScreen } from '../screens/CreateCode/CreateCodeScreen';
 import { EditReturnScreen } from '../screens/EditReturn/EditReturnScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewer/PhotoViewerScreen';
+import { ScanCodeScreen } from '../screens/ScanCode/ScanCodeScreen';
 import { BackgroundTasks } from './BackgroundTasks';
 import { Tabs } from './Tabs';
 
@@ -34,6 +37,9 @@ export function RootNavigator() {
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="EditReturn" component={EditReturnScreen} />
+            <Stack.Screen name="ScanCode" component={ScanCodeScreen} />
+            <Stack.Screen name="CreateCode" component={CreateCodeScreen} />
+            <Stack.Screen name="CodeDisplay" component={CodeDisplayScreen} />
             <Stack.Screen
               name="PhotoViewer"
               component={PhotoViewerScreen}

@@ -1,5 +1,6 @@
 // Decodes barcodes with zxing-wasm, which shares no code with the app's encoder.
 import { readFileSync } from 'node:fs';
+import { TextDecoder } from 'node:util';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 const PIXELS_PER_MODULE = 3;
@@ -16,6 +17,9 @@ const ZXING_FORMATS = {
   itf: 'ITF',
 };
 
+// jest-expo installs Expo's UTF-8-only TextDecoder, and zxing-wasm needs UTF-16.
+globalThis.TextDecoder = TextDecoder;
+
 // Without wasmBinary, zxing-wasm downloads its module from a CDN.
 prepareZXingModule({
   overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) },
@@ -25,9 +29,9 @@ prepareZXingModule({
  * Returns `{ symbology, payload, isGs1, hasEci }` for the code of `symbology` in `image`, or null.
  * `image` is RGBA pixels as `{ data, width, height }`.
  */
-export async function decodeImage(image, symbology, readerOptions) {
+export async function decodeImage(image, symbology) {
   const formats = [ZXING_FORMATS[symbology]];
-  const [result] = await readBarcodes(image, { formats, textMode: 'Plain', ...readerOptions });
+  const [result] = await readBarcodes(image, { formats, textMode: 'Plain' });
   if (!result) {
     return null;
   }
@@ -62,8 +66,8 @@ function rasterizeSymbol(symbol) {
 }
 
 /** Decodes a `{ width, height, path }` symbol. */
-export function decodeSymbol(symbol, symbology, readerOptions) {
-  return decodeImage(rasterizeSymbol(symbol), symbology, readerOptions);
+export function decodeSymbol(symbol, symbology) {
+  return decodeImage(rasterizeSymbol(symbol), symbology);
 }
 
 /** Extracts the symbol from the result of renderBarcodeSvg. */

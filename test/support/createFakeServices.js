@@ -1,5 +1,6 @@
 import { createFakeAppState } from '../../dev/fakes/fakeAppState';
 import { createFakeBrightness } from '../../dev/fakes/fakeBrightness';
+import { createFakeCamera } from '../../dev/fakes/fakeCamera';
 import { createFakeCloudDrive } from '../../dev/fakes/fakeCloudDrive';
 import { fakeDatePicker } from '../../dev/fakes/fakeDatePicker';
 import { createFakeDialogs } from '../../dev/fakes/fakeDialogs';
@@ -15,6 +16,7 @@ export function createFakeServices({ files = createFakeFiles(), ...overrides } =
     appState: createFakeAppState(),
     appVersion: '1.0.0',
     brightness: createFakeBrightness(),
+    camera: createFakeCamera(),
     clipboard: { copyText: jest.fn(async () => {}) },
     cloudDrive: createFakeCloudDrive({ files }),
     datePicker: fakeDatePicker,

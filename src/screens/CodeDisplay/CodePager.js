@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { I18nManager, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { CodePage } from './CodePage';
 
 // The header, footer and system bars. It sizes the first frame, before the layout is known.
@@ -47,7 +47,7 @@ export function CodePager({ codes, currentIndex, onSelectIndex, getPageProps }) 
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
       contentOffset={initialOffset}
-      style={styles.pager}
+      style={[styles.pager, I18nManager.isRTL && styles.leftToRight]}
       onScroll={handleScroll}
       onLayout={({ nativeEvent: { layout } }) => setMeasuredSize(layout)}
       onContentSizeChange={() => scrollRef.current?.scrollTo({ x: currentOffset, animated: false })}
@@ -68,6 +68,7 @@ export function CodePager({ codes, currentIndex, onSelectIndex, getPageProps }) 
 }
 
 const styles = StyleSheet.create({
+  pager: { flex: 1 },
   // The platforms disagree on the origin of a right-to-left scroll offset.
-  pager: { flex: 1, direction: 'ltr' },
+  leftToRight: { direction: 'ltr' },
 });

@@ -10,6 +10,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useLayoutMode } from '../../context/LayoutContext';
 import { useReturnItem } from '../../hooks/useReturnItem';
 import { useStatusActions } from '../../hooks/useStatusActions';
+import { CodesSection } from './CodesSection';
 import { ConflictCard } from './ConflictCard';
 import { DetailsSection } from './DetailsSection';
 import { MainActions } from './MainActions';
@@ -62,6 +63,7 @@ function ReturnDetail({ returnId, navigation }) {
         <ConflictCard returnItem={returnItem} />
         {isLargeText && mainActions}
         <StatusStepper returnItem={returnItem} />
+        <CodesSection returnId={returnId} />
         <PhotosSection returnId={returnId} />
         <DetailsSection returnItem={returnItem} />
       </ScrollContent>
