@@ -1,5 +1,5 @@
-// A return's `versionVector` maps a writer id to that writer's edit count. It never decides which
-// version wins; it only shows that the winner was written without knowledge of a local edit.
+// A return's `versionVector` maps a writer id to the `updatedAt` of that writer's last edit. It
+// never decides the winner; it only shows that the winner was written without seeing a local edit.
 import { isLiveRecord } from './records';
 import { serializeRecord } from './recordVersions';
 
@@ -9,7 +9,7 @@ const getWriterPrefix = (deviceId) => `${deviceId.slice(-ID_SUFFIX_LENGTH)}.`;
 
 /**
  * A writer is one launch of the app. A device restored from another device's system backup has the
- * same `deviceId`, so counts per device would hide the concurrent edits of those two.
+ * same `deviceId`, so one entry per device would hide the concurrent edits of those two.
  */
 export function buildWriterId(deviceId, launchId) {
   return getWriterPrefix(deviceId) + launchId.slice(-ID_SUFFIX_LENGTH);
@@ -30,8 +30,8 @@ export function hasDiscardedEdit(localReturn, winningReturn, deviceId) {
   }
   const writerPrefix = getWriterPrefix(deviceId);
   const hasUnseenEdit = Object.entries(localReturn.versionVector).some(
-    ([writerId, editCount]) =>
-      writerId.startsWith(writerPrefix) && editCount > (winningReturn.versionVector[writerId] ?? 0),
+    ([writerId, editedAt]) =>
+      writerId.startsWith(writerPrefix) && editedAt > (winningReturn.versionVector[writerId] ?? 0),
   );
   return hasUnseenEdit && !hasSameContent(localReturn, winningReturn);
 }

@@ -46,7 +46,7 @@ export function stampRecord(kind, record, { previousVersion, now, writerId }) {
   if (kind !== 'returnItems') {
     return { ...record, updatedAt };
   }
-  const previousVector = previousVersion?.versionVector ?? {};
-  const versionVector = { ...previousVector, [writerId]: (previousVector[writerId] ?? 0) + 1 };
+  // A count would repeat when a writer edits a version that replaced its own earlier edit.
+  const versionVector = { ...previousVersion?.versionVector, [writerId]: updatedAt };
   return { ...record, updatedAt, versionVector };
 }

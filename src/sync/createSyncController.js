@@ -4,6 +4,7 @@ import { createCloudStore } from './cloud/cloudStore';
 import { deleteTemporaryFiles } from './cloud/temporaryFiles';
 import { createPhotoDownloader } from './photoDownloader';
 import { createPhotoUploader } from './photoUploader';
+import { createRecordPusher } from './recordPusher';
 import { createSyncEngine } from './syncEngine';
 import { createSyncScheduler } from './syncScheduler';
 
@@ -11,9 +12,10 @@ import { createSyncScheduler } from './syncScheduler';
 export function createSyncController({ store, services }) {
   const { cloudDrive, files, clock } = services;
   const context = { store, files, clock, cloudStore: createCloudStore(services) };
+  const recordPusher = createRecordPusher(context);
   const photoUploader = createPhotoUploader(context);
   const photoDownloader = createPhotoDownloader(context);
-  const engine = createSyncEngine({ ...context, photoUploader, photoDownloader });
+  const engine = createSyncEngine({ ...context, recordPusher, photoUploader, photoDownloader });
 
   // An idle sync writes no storage, so its time is stored when the app leaves the foreground.
   function storeLastSyncTime() {
@@ -35,6 +37,7 @@ export function createSyncController({ store, services }) {
 
   /** Compares every record and retries failed photos. Never rejects. */
   function syncNow() {
+    recordPusher.cancelRetryDelays();
     photoUploader.cancelRetryDelays();
     engine.requestFullComparison();
     return scheduler.requestSync();

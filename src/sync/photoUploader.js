@@ -1,12 +1,10 @@
 import { DRIVE_ERROR_CODES } from '../constants/cloudDrive';
-import { PHOTO_RETRY_DELAYS_MS } from '../constants/sync';
+import { PHOTO_RETRY_DELAYS_MS, REWRITE_DELAY_MS } from '../constants/sync';
 import { isLiveRecord } from '../domain/records';
 import { changeTables } from '../store/tables';
 
 // The next sync continues at once, so a long upload never delays an edit.
 const MAX_UPLOADS_PER_SYNC = 20;
-// A provider may list a new file late. A photo is not uploaded again before this delay.
-const LISTING_DELAY_MS = 60_000;
 
 /** Uploads photo files with backoff. Failures are kept in memory, so each launch tries again. */
 export function createPhotoUploader({ store, cloudStore, clock }) {
@@ -31,7 +29,7 @@ export function createPhotoUploader({ store, cloudStore, clock }) {
   async function uploadPhoto(photo) {
     try {
       await cloudStore.uploadPhoto(photo.localPath);
-      attempts.set(photo.id, { failureCount: 0, retryAt: clock.now() + LISTING_DELAY_MS });
+      attempts.set(photo.id, { failureCount: 0, retryAt: clock.now() + REWRITE_DELAY_MS });
       return true;
     } catch (error) {
       if (error.code === DRIVE_ERROR_CODES.unavailable) {

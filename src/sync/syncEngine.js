@@ -10,7 +10,7 @@ import { getErrorProblem, getExchangeProblem, isExchangeProblem } from './syncPr
 const FULL_COMPARISON_INTERVAL_MS = 5 * 60 * 1000;
 const PURGE_INTERVAL_MS = 60 * 60 * 1000;
 
-/** `context` is `{ store, cloudStore, files, clock, photoUploader, photoDownloader }`. */
+/** `context` is `{ store, cloudStore, files, clock, recordPusher, photoUploader, photoDownloader }`. */
 export function createSyncEngine(context) {
   const { store, cloudStore, clock, photoDownloader } = context;
   // The last exchange, if it left nothing to do. Null at launch, so a stored token is ignored.

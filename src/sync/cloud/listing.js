@@ -12,15 +12,20 @@ function compareDocuments(first, second) {
 }
 
 function addFile(filesById, entry, nameFields, compareFiles) {
-  const file = {
-    ...nameFields,
+  const file = Object.assign(nameFields, {
     fileId: entry.fileId,
     byteCount: entry.byteCount ?? null,
     // Android does not know the upload state.
     isUploaded: entry.isUploaded ?? true,
     uploadErrorCode: entry.uploadErrorCode,
-  };
-  filesById.set(file.id, [...(filesById.get(file.id) ?? []), file].sort(compareFiles));
+  });
+  const listedFiles = filesById.get(file.id);
+  if (listedFiles) {
+    listedFiles.push(file);
+    listedFiles.sort(compareFiles);
+  } else {
+    filesById.set(file.id, [file]);
+  }
 }
 
 function hashEntry({ fileId, name, byteCount, isUploaded, uploadErrorCode }) {

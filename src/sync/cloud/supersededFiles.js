@@ -17,7 +17,7 @@ export async function deleteSupersededFiles(listing, { drive, reader, now, getLo
       ? listedFiles.filter(
           (file) =>
             file !== successor &&
-            (file.cloudAssetRef || !isNewerVersion(file.version, successor.version)),
+            (file.cloudAssetRef || file.version.updatedAt <= successor.version.updatedAt),
         )
       : [];
 
