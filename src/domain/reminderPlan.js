@@ -33,35 +33,52 @@ function getFirstFutureDate(now) {
   return new Date(now).getHours() < REMINDER_HOUR ? today : addCalendarDays(today, 1);
 }
 
-// Date arithmetic is slow, so returns are compared and grouped by base date as text.
-function groupByBaseDate(returnItems, { getBaseDate, offsetDays }, firstDate) {
-  const firstBaseDate = addCalendarDays(firstDate, -offsetDays);
-  const groups = new Map();
-  for (const returnItem of returnItems) {
-    const baseDate = getBaseDate(returnItem);
-    if (baseDate !== null && baseDate >= firstBaseDate) {
-      const returnsById = groups.get(baseDate) ?? new Map();
-      groups.set(baseDate, returnsById.set(returnItem.id, returnItem));
-    }
-  }
-  return groups;
+function isSooner(baseDate, returnItem, candidate) {
+  return baseDate === candidate.baseDate
+    ? returnItem.id < candidate.returnItem.id
+    : baseDate < candidate.baseDate;
 }
 
-/** Returns the soonest `{ rule, date, returnItem }` of one rule, ordered by date and then id. */
-function findSoonestOccurrences(returnItems, rule, firstDate) {
-  const groups = groupByBaseDate(returnItems, rule, firstDate);
-  const occurrences = [];
-  for (const baseDate of [...groups.keys()].sort()) {
-    const date = addCalendarDays(baseDate, rule.offsetDays);
-    const returnsById = groups.get(baseDate);
-    for (const returnId of [...returnsById.keys()].sort()) {
-      occurrences.push({ rule, date, returnItem: returnsById.get(returnId) });
-      if (occurrences.length === MAX_SCHEDULED_REMINDERS) {
-        return occurrences;
-      }
+function findInsertionIndex(candidates, baseDate, returnItem) {
+  let lowIndex = 0;
+  let highIndex = candidates.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (isSooner(baseDate, returnItem, candidates[middleIndex])) {
+      highIndex = middleIndex;
+    } else {
+      lowIndex = middleIndex + 1;
     }
   }
-  return occurrences;
+  return lowIndex;
+}
+
+/** Returns one rule's soonest `{ baseDate, returnItem }`, ordered by base date and then id. */
+function findSoonestCandidates(returnItems, { getBaseDate, offsetDays }, firstDate) {
+  // Date arithmetic is slow, so returns are compared by base date, as text.
+  const firstBaseDate = addCalendarDays(firstDate, -offsetDays);
+  const candidates = [];
+  for (const returnItem of returnItems) {
+    const baseDate = getBaseDate(returnItem);
+    if (baseDate === null || baseDate < firstBaseDate) {
+      continue;
+    }
+    const lastCandidate = candidates[MAX_SCHEDULED_REMINDERS - 1];
+    if (!lastCandidate || isSooner(baseDate, returnItem, lastCandidate)) {
+      const index = findInsertionIndex(candidates, baseDate, returnItem);
+      candidates.splice(index, 0, { baseDate, returnItem });
+      candidates.splice(MAX_SCHEDULED_REMINDERS);
+    }
+  }
+  return candidates;
+}
+
+function findSoonestOccurrences(returnItems, rule, firstDate) {
+  const datesByBaseDate = {};
+  return findSoonestCandidates(returnItems, rule, firstDate).map(({ baseDate, returnItem }) => {
+    datesByBaseDate[baseDate] ??= addCalendarDays(baseDate, rule.offsetDays);
+    return { rule, date: datesByBaseDate[baseDate], returnItem };
+  });
 }
 
 function compareOccurrences(first, second) {
