@@ -36,7 +36,12 @@ function createListFiles(nativeModule) {
     }
     const entries = [];
     for (let offset = 0; offset < entryCount; offset += LISTING_PAGE_SIZE) {
-      entries.push(...(await nativeModule.readListing(revision, offset, LISTING_PAGE_SIZE)));
+      const page = await nativeModule.readListing(revision, offset, LISTING_PAGE_SIZE);
+      if (page.length === 0) {
+        // An overlapping call has replaced `revision`.
+        return listFiles();
+      }
+      entries.push(...page);
     }
     cache = { revision, listing: { isComplete, entries } };
     return cache.listing;

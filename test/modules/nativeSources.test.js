@@ -71,7 +71,7 @@ describe.each([
   });
 
   test('throws only codes of DRIVE_ERROR_CODES', () => {
-    const codes = findDistinctMatches(text, /(?:CodedException\(|createException\(code: )"(\w+)"/g);
+    const codes = findDistinctMatches(text, /(?:CodedException\(|code: )"(\w+)"/g);
 
     expect(codes).toContain(DRIVE_ERROR_CODES.unavailable);
     expect(Object.values(DRIVE_ERROR_CODES)).toEqual(expect.arrayContaining(codes));

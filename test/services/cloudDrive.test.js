@@ -35,12 +35,9 @@ function setUpDrive(entries = []) {
       isComplete: listing.isComplete,
       entryCount: listing.entries.length,
     }),
-    readListing: jest.fn(async (revision, offset, limit) => {
-      if (revision !== listing.revision) {
-        throw createNativeError('failed');
-      }
-      return listing.entries.slice(offset, offset + limit);
-    }),
+    readListing: jest.fn(async (revision, offset, limit) =>
+      revision === listing.revision ? listing.entries.slice(offset, offset + limit) : [],
+    ),
     addListener(eventName, listener) {
       const registration = { eventName, listener };
       listeners.add(registration);
@@ -154,6 +151,17 @@ describe('listFiles', () => {
       isComplete: true,
       entries: buildEntries(3),
     });
+  });
+
+  test('starts again when the revision is replaced between two pages', async () => {
+    const { drive, nativeModule, listing } = setUpDrive(buildEntries(300));
+    const expectedEntries = buildEntries(301).reverse();
+    nativeModule.readListing.mockImplementationOnce(async () => {
+      Object.assign(listing, { revision: 2, entries: expectedEntries });
+      return buildEntries(250);
+    });
+
+    expect((await drive.listFiles()).entries).toEqual(expectedEntries);
   });
 
   test('caches no partial listing after a page fails', async () => {
