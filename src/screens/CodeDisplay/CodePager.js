@@ -5,6 +5,9 @@ import { CodePage } from './CodePage';
 // The header, footer and system bars. It sizes the first frame, before the layout is known.
 const ESTIMATED_CHROME_HEIGHT = 240;
 
+// iOS and Android disagree on the origin of a right-to-left scroll offset.
+const LEFT_TO_RIGHT = { direction: 'ltr' };
+
 /** One page per code, side by side. `getPageProps(code)` returns further props of its CodePage. */
 export function CodePager({ codes, currentIndex, onSelectIndex, getPageProps }) {
   const windowSize = useWindowDimensions();
@@ -47,7 +50,7 @@ export function CodePager({ codes, currentIndex, onSelectIndex, getPageProps }) 
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
       contentOffset={initialOffset}
-      style={[styles.pager, I18nManager.isRTL && styles.leftToRight]}
+      style={[styles.pager, I18nManager.isRTL && LEFT_TO_RIGHT]}
       onScroll={handleScroll}
       onLayout={({ nativeEvent: { layout } }) => setMeasuredSize(layout)}
       onContentSizeChange={() => scrollRef.current?.scrollTo({ x: currentOffset, animated: false })}
@@ -69,6 +72,4 @@ export function CodePager({ codes, currentIndex, onSelectIndex, getPageProps }) 
 
 const styles = StyleSheet.create({
   pager: { flex: 1 },
-  // The platforms disagree on the origin of a right-to-left scroll offset.
-  leftToRight: { direction: 'ltr' },
 });
