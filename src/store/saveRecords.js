@@ -16,7 +16,7 @@ function getWriterId() {
 
 /** Other devices compare a cascade tombstone's `deletedAt` with their version of the return. */
 function linkToReturnTombstone(record, returnTombstone) {
-  return record.isCascadeDelete && returnTombstone
+  return !isLiveRecord(record) && record.isCascadeDelete && returnTombstone
     ? { ...record, deletedAt: returnTombstone.updatedAt }
     : record;
 }

@@ -1,3 +1,4 @@
+import { RECORD_KINDS } from '../../src/constants/records';
 import { TOMBSTONE_RETENTION_MS } from '../../src/constants/sync';
 import { isLiveRecord } from '../../src/domain/records';
 import { getSurvivingChildren, isDirectDeletion } from './recordChecks';
@@ -75,7 +76,7 @@ export async function checkPhotos(world, { app, files }) {
   return { photoCount: photos.length, deletedFileCount };
 }
 
-/** Checks the cloud once every retention period has passed. */
+/** Checks the cloud and the devices once every retention period has passed. */
 export function checkCleanup({ cloud, devices, foreignFileIds, reportFailure }) {
   const state = devices[0].app.store.getState();
   const documentIds = new Set();
@@ -92,6 +93,14 @@ export function checkCleanup({ cloud, devices, foreignFileIds, reportFailure }) 
       reportFailure('cleanup', `a superseded document is still in the cloud (${id})`);
     } else {
       documentIds.add(id);
+    }
+  }
+  for (const { name, app } of devices) {
+    const tables = app.store.getState();
+    const hasHiddenRecords = (kind) =>
+      getVisibleRecords(tables, kind).length !== Object.keys(tables[kind]).length;
+    if (RECORD_KINDS.some(hasHiddenRecords)) {
+      reportFailure('cleanup', `${name} still has a tombstone or a child of a purged return`);
     }
   }
   if ([...foreignFileIds].some((fileId) => !cloud.files.has(fileId))) {

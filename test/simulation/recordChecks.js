@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { RECORD_KINDS } from '../../src/constants/records';
 import { isLiveRecord } from '../../src/domain/records';
+import { getVisibleRecords } from './userActions';
 
 const getState = (device) => device.app.store.getState();
 
@@ -11,17 +12,16 @@ const getRank = (record) => record.updatedAt * 2 + (isLiveRecord(record) ? 0 : 1
 const getContent = ({ updatedAt, localPath, uploadState, ...content }) =>
   JSON.parse(JSON.stringify(content));
 
-function getLiveRecords(device) {
-  const records = RECORD_KINDS.flatMap((kind) => Object.values(getState(device)[kind]));
-  return records
-    .filter(isLiveRecord)
+// Hidden children are left out: each device deletes them at its own purge.
+function describeRecords(device) {
+  return RECORD_KINDS.flatMap((kind) => getVisibleRecords(getState(device), kind))
     .sort((first, second) => (first.id < second.id ? -1 : 1))
     .map((record) => [record.updatedAt, getContent(record)]);
 }
 
 export function checkConvergence({ devices, reportFailure }) {
   for (const device of devices) {
-    if (!isDeepStrictEqual(getLiveRecords(device), getLiveRecords(devices[0]))) {
+    if (!isDeepStrictEqual(describeRecords(device), describeRecords(devices[0]))) {
       reportFailure('diverged', `${device.name} differs from ${devices[0].name}`);
     }
     const { syncQueue, syncStatus } = getState(device);

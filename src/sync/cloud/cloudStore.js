@@ -26,8 +26,7 @@ export function createCloudStore(services) {
     // The drive returns the same object while nothing has changed.
     if (driveListing !== latest?.driveListing) {
       const token = await computeListingToken(driveListing);
-      const listing = token === latest?.token ? latest.listing : await parseListing(driveListing);
-      latest = { driveListing, token, listing };
+      latest = { driveListing, token, listing: await parseListing(driveListing) };
     }
     return latest;
   }

@@ -28,8 +28,8 @@ function addFile(filesById, entry, nameFields, compareFiles) {
   }
 }
 
-function hashEntry({ fileId, name, byteCount, isUploaded, uploadErrorCode }) {
-  return parseInt(hashText(`${byteCount}|${isUploaded}|${uploadErrorCode}|${name}|${fileId}|`), 16);
+function hashEntry({ name, byteCount, isUploaded, uploadErrorCode }) {
+  return parseInt(hashText(`${byteCount}|${isUploaded}|${uploadErrorCode}|${name}|`), 16);
 }
 
 /** Returns a digest of the drive's listing that does not depend on the order of its entries. */
