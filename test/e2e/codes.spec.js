@@ -51,15 +51,20 @@ test('a rotated code decodes', async ({ page }) => {
   await expectScreenToDecode(page, content);
 });
 
-for (const symbology of ['qr', 'code128']) {
-  test(`${SYMBOLOGIES[symbology].label} has only black and white pixels`, async ({ page }) => {
-    await openDetail(page, [{ symbology }]);
-    await showCode(page);
-    const box = await page.getByRole('img', { name: / barcode$/ }).boundingBox();
-    const { data } = await captureImage(page, { clip: { ...box, x: 0, width: 390 } });
-    expect(new Set(data)).toEqual(new Set([0, WHITE]));
-  });
-}
+test.describe('sharpness', () => {
+  // Chromium lays out in 1/64 of a point, which represents halves exactly but not thirds.
+  test.use({ deviceScaleFactor: 2 });
+
+  for (const symbology of ['qr', 'code128']) {
+    test(`${SYMBOLOGIES[symbology].label} has only black and white pixels`, async ({ page }) => {
+      await openDetail(page, [{ symbology }]);
+      await showCode(page);
+      const box = await page.getByRole('img', { name: / barcode$/ }).boundingBox();
+      const { data } = await captureImage(page, { clip: { ...box, x: 0, width: 390 } });
+      expect(new Set(data)).toEqual(new Set([0, WHITE]));
+    });
+  }
+});
 
 test('a swipe shows the next code', async ({ page }) => {
   await openDetail(page, buildCodeOverrides(2));

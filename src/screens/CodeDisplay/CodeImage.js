@@ -2,16 +2,18 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ZoomableImage } from '../../components/ZoomableImage';
+import { useTheme } from '../../context/ThemeContext';
 import { getCodeName } from '../../domain/codeRules';
 import { selectPhoto } from '../../store/photoSelectors';
 
 /** The code's source image. Only the current page decodes it, because it is up to 4096 px. */
 export function CodeImage({ code, size, isCurrent, onZoomChange }) {
+  const { colors } = useTheme();
   const photo = useSelector((state) => selectPhoto(state, code.sourcePhotoId));
   // An image that leaves the screen while zoomed must not keep the pager locked.
   useEffect(() => (isCurrent ? () => onZoomChange(false) : undefined), [isCurrent, onZoomChange]);
   return (
-    <View style={size}>
+    <View style={[size, { backgroundColor: colors.surfaceMuted }]}>
       {isCurrent && (
         <ZoomableImage
           photo={photo}

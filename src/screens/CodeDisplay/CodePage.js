@@ -11,7 +11,8 @@ import { CodeImage } from './CodeImage';
 import { CodeSymbol, isSymbolRotated } from './CodeSymbol';
 
 // Room for the heading above the code and the payload, label and buttons below it.
-const TEXTS_HEIGHT = 200;
+const TEXTS_HEIGHT = 210;
+const IMAGE_TEXTS_HEIGHT = 120;
 const MIN_HEIGHT_WITH_TEXTS = 480;
 
 function ReturnHeading({ returnItem }) {
@@ -40,6 +41,11 @@ function CodeTexts({ code, isShowingImage, onToggleOriginal }) {
 
   return (
     <ContentColumn style={styles.texts}>
+      {isImageCode(code) && (
+        <AppText variant="secondary" color="textSecondary" isCentered>
+          Pinch or double-tap to zoom
+        </AppText>
+      )}
       {!isImageCode(code) && (
         <AppText
           variant="monospace"
@@ -88,7 +94,8 @@ export function CodePage({
   const isRotated = !isShowingImage && isSymbolRotated(encoding?.symbol, size, isTurned);
   // When the texts do not fit too, the code comes first, so that it never needs scrolling.
   const isCodeFirst = isLargeText || isRotated || size.height < MIN_HEIGHT_WITH_TEXTS;
-  const bounds = { width: size.width, height: size.height - (isCodeFirst ? 0 : TEXTS_HEIGHT) };
+  const textsHeight = isImageCode(code) ? IMAGE_TEXTS_HEIGHT : TEXTS_HEIGHT;
+  const bounds = { width: size.width, height: size.height - (isCodeFirst ? 0 : textsHeight) };
 
   return (
     <View aria-hidden={!isCurrent} style={{ width: size.width, height: size.height }}>
@@ -99,12 +106,12 @@ export function CodePage({
         ) : (
           <CodeSymbol code={code} encoding={encoding} bounds={bounds} isRotated={isRotated} />
         )}
-        {isCodeFirst && <ReturnHeading returnItem={returnItem} />}
         <CodeTexts
           code={code}
           isShowingImage={isShowingImage}
           onToggleOriginal={onToggleOriginal}
         />
+        {isCodeFirst && <ReturnHeading returnItem={returnItem} />}
       </ScrollView>
     </View>
   );
@@ -114,12 +121,12 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
   heading: { gap: 2 },
   texts: { gap: 4 },
-  shortPayload: { fontWeight: '700' },
+  shortPayload: { fontSize: 18, lineHeight: 25, fontWeight: '700' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: 8,
-    paddingTop: 12,
+    paddingVertical: 8,
   },
 });

@@ -39,7 +39,9 @@ export function CodeSymbol({ code, encoding, bounds, isRotated }) {
   const { isSharp } = fitSymbol(isRotated ? rotateSize(symbol) : symbol, bounds, PixelRatio.get());
   return (
     <>
-      {!isSharp && <Warning message="This code is too long to scan at this size." />}
+      {!isSharp && (
+        <Warning message="This code is too long to scan at this size. Use the printed label or the text below." />
+      )}
       <BarcodeSymbol
         symbol={symbol}
         bounds={bounds}

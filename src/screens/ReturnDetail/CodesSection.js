@@ -77,7 +77,7 @@ export function CodesSection({ returnId }) {
           <ListRow
             icon="qrcode-plus"
             title="No codes yet"
-            subtitle="Keep the return code here to show at the counter"
+            subtitle="Add the one you’ll show at the counter"
             onPress={startAdding}
           />
         )}

@@ -60,6 +60,7 @@ export function CaptureSheet({ returnId, codeCapture }) {
     <Sheet
       title={title}
       accessory={symbology && <Badge text={symbology.label} icon={symbology.icon} />}
+      isBackdropClear={capture.origin === 'scanned'}
       onClose={dismiss}
     >
       <Body

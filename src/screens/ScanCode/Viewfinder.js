@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { RADII, SCREEN_MARGIN } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { HeaderScrim } from './HeaderScrim';
 import { ScanFrame } from './ScanFrame';
 
 // Fractions of the window's height, which keep the frame above the sheet.
@@ -43,8 +44,8 @@ export function Viewfinder({ title, hasAccess, codeCapture, onUnavailable, onTyp
           onUnavailable={onUnavailable}
         />
       )}
-      {/* The overlay keeps the controls readable over a white label. */}
-      <View style={[headerInsets, overlayStyle]}>
+      <View style={headerInsets}>
+        <HeaderScrim />
         <ScreenHeader title={title} leading="close" color="white">
           <IconButton
             icon="image-outline"
