@@ -2,7 +2,7 @@
 const MAX_RUN_COUNT = 150;
 
 /** Resolves to true once a run has a failure of `expectedType`. */
-async function detectFailure(expectedType, modulePath, getOverrides) {
+async function detectFailure(expectedType, modulePath, getOverrides, firstSeed) {
   jest.resetModules();
   jest.doMock(modulePath, () => {
     const actual = jest.requireActual(modulePath);
@@ -10,7 +10,7 @@ async function detectFailure(expectedType, modulePath, getOverrides) {
   });
   try {
     const { runSimulation } = require('./runSimulation');
-    for (let seed = 1; seed <= MAX_RUN_COUNT; seed += 1) {
+    for (let seed = firstSeed; seed < firstSeed + MAX_RUN_COUNT; seed += 1) {
       const { failures } = await runSimulation(seed);
       if (failures.some(({ type }) => type === expectedType)) {
         return true;
@@ -98,18 +98,19 @@ const useDeviceIdAsWriterId = (actual) => ({
   buildWriterId: (deviceId) => actual.buildWriterId(deviceId, ''),
 });
 
+// The last column is a seed that is known to fail. It only shortens the search.
 test.each([
-  ['pull by comparison', 'diverged', 'sync/cloud/documentPuller', pullByTimestamp],
-  ['push by comparison', 'diverged', 'sync/compareWithCloud', pushOnlyQueuedRecords],
-  ['the total order', 'diverged', 'domain/recordVersions', compareOnlyTimestamps],
-  ['monotonic updatedAt', 'lostEdit', 'domain/records', stampWithClock],
-  ['the deletion index', 'resurrected', 'domain/deletionIndex', forgetPurgedTombstones],
-  ['validation', 'diverged', 'sync/cloud/fileReader', trustEveryFile],
-  ['the cleanup', 'cleanup', 'sync/cloud/supersededFiles', keepSupersededFiles],
-  ['the survival of children', 'lostEdit', 'domain/merge', applyEveryCascadeDelete],
-  ['the retention of photos', 'lostPhoto', 'sync/compareWithCloud', deleteCascadePhotosAtOnce],
-  ['conflict detection', 'conflict', 'domain/conflicts', ignoreConcurrentEdits],
-  ['a writer id per launch', 'conflict', 'domain/conflicts', useDeviceIdAsWriterId],
-])('without %s, the simulation reports %s', async (_rule, expectedType, path, getOverrides) => {
-  expect(await detectFailure(expectedType, `../../src/${path}`, getOverrides)).toBe(true);
+  ['pull by comparison', 'diverged', 'sync/cloud/documentPuller', pullByTimestamp, 1],
+  ['push by comparison', 'diverged', 'sync/compareWithCloud', pushOnlyQueuedRecords, 5],
+  ['the total order', 'diverged', 'domain/recordVersions', compareOnlyTimestamps, 18],
+  ['monotonic updatedAt', 'lostEdit', 'domain/records', stampWithClock, 1],
+  ['the deletion index', 'resurrected', 'domain/deletionIndex', forgetPurgedTombstones, 37],
+  ['validation', 'diverged', 'sync/cloud/fileReader', trustEveryFile, 3],
+  ['the cleanup', 'cleanup', 'sync/cloud/supersededFiles', keepSupersededFiles, 1],
+  ['the survival of children', 'lostEdit', 'domain/merge', applyEveryCascadeDelete, 6],
+  ['the retention of photos', 'lostPhoto', 'sync/compareWithCloud', deleteCascadePhotosAtOnce, 6],
+  ['conflict detection', 'conflict', 'domain/conflicts', ignoreConcurrentEdits, 2],
+  ['a writer id per launch', 'conflict', 'domain/conflicts', useDeviceIdAsWriterId, 71],
+])('without %s, the simulation reports %s', async (_rule, type, path, getOverrides, firstSeed) => {
+  expect(await detectFailure(type, `../../src/${path}`, getOverrides, firstSeed)).toBe(true);
 });
