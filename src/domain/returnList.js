@@ -1,8 +1,10 @@
 // The list index holds one entry per live return in display order, with its sort and search
 // fields precomputed. An edit rebuilds only the entries of the records that changed.
 import { ALL_STATUSES } from '../constants/statuses';
+import { isLiveRecord } from './records';
 import { buildSearchFields } from './search';
 import { findLatestStep } from './status';
+import { listChangedKeys } from './tableChanges';
 
 const NO_DATE_RANK = 99_999_999;
 
@@ -42,7 +44,7 @@ function compareEntries(first, second) {
     first.statusIndex - second.statusIndex ||
     first.rank - second.rank ||
     second.returnItem.createdAt - first.returnItem.createdAt ||
-    (first.key < second.key ? -1 : 1)
+    Number(first.key > second.key) - Number(first.key < second.key)
   );
 }
 
@@ -65,16 +67,16 @@ export const EMPTY_LIST_INDEX = { table: {}, entries: [] };
 
 /** Returns the index of `table` (id → ReturnItem), reusing the entries of `previousIndex`. */
 export function updateListIndex(previousIndex, table) {
-  const entries = previousIndex.entries.filter((entry) => table[entry.key] === entry.returnItem);
-  const newEntries = [];
-  for (const id in table) {
-    if (table[id] !== previousIndex.table[id] && table[id].deletedAt === null) {
-      newEntries.push(createEntry(table[id]));
+  const entries = [...previousIndex.entries];
+  const findIndex = (entry) => findBoundary(entries, (other) => compareEntries(other, entry) < 0);
+  for (const id of listChangedKeys(previousIndex.table, table)) {
+    if (isLiveRecord(previousIndex.table[id])) {
+      entries.splice(findIndex(createEntry(previousIndex.table[id])), 1);
     }
-  }
-  for (const newEntry of newEntries.sort(compareEntries)) {
-    const index = findBoundary(entries, (entry) => compareEntries(entry, newEntry) < 0);
-    entries.splice(index, 0, newEntry);
+    if (isLiveRecord(table[id])) {
+      const entry = createEntry(table[id]);
+      entries.splice(findIndex(entry), 0, entry);
+    }
   }
   return { table, entries };
 }

@@ -2,6 +2,7 @@
 // Each entry is stored under its own storage key.
 import { createAction } from '@reduxjs/toolkit';
 import { RECORD_KINDS } from '../constants/records';
+import { applyTableChanges } from '../domain/tableChanges';
 
 export const TABLE_NAMES = [
   // return id → this device's version that lost to a concurrent edit. Tables are written in this
@@ -30,24 +31,8 @@ export const isLocalEdit = (action) => action.meta?.isLocalEdit === true;
 // A plain reducer: Immer's proxy and deep freeze would visit every entry on each edit.
 function createTableReducer(tableName) {
   return function reduceTable(table = {}, action) {
-    if (!changeTables.match(action)) {
-      return table;
-    }
-    const changedEntries = Object.entries(action.payload[tableName] ?? {}).filter(
-      ([key, value]) => table[key] !== value,
-    );
-    if (changedEntries.length === 0) {
-      return table;
-    }
-    const nextTable = { ...table };
-    for (const [key, value] of changedEntries) {
-      if (value === undefined) {
-        delete nextTable[key];
-      } else {
-        nextTable[key] = value;
-      }
-    }
-    return nextTable;
+    const changes = changeTables.match(action) && action.payload[tableName];
+    return changes ? applyTableChanges(table, changes) : table;
   };
 }
 

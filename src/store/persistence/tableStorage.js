@@ -1,6 +1,7 @@
 // The storage engine that redux-persist uses. With its defaults, redux-persist writes the whole
 // state under one key, starts empty after a failed read and never retries a write.
 import { FORMAT_VERSION } from '../../constants/records';
+import { listChangedKeys } from '../../domain/tableChanges';
 import { TABLE_NAMES } from '../tables';
 import { NewerFormatError, readTables } from './readTables';
 import { buildEntryKey, FORMAT_VERSION_KEY } from './storageKeys';
@@ -46,14 +47,11 @@ export function createTableStorage({ storage, defaultSettings, onStatusChange })
   }
 
   function enqueueDifferences(tableName, previousTable, nextTable) {
-    for (const key in nextTable) {
-      if (nextTable[key] !== previousTable[key]) {
-        writeQueue.enqueueValue(buildEntryKey(tableName, key), nextTable[key]);
-      }
-    }
-    for (const key in previousTable) {
+    for (const key of listChangedKeys(previousTable, nextTable)) {
       if (nextTable[key] === undefined) {
         writeQueue.enqueueRemoval(buildEntryKey(tableName, key));
+      } else {
+        writeQueue.enqueueValue(buildEntryKey(tableName, key), nextTable[key]);
       }
     }
   }
