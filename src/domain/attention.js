@@ -1,6 +1,6 @@
 // What needs the shopper's attention: a near deadline, a late refund or a short refund.
 import { DEADLINE_WARNING_DAYS, LATE_REFUND_DAYS } from '../constants/limits';
-import { addCalendarDays, countDaysBetween } from './calendarDates';
+import { countDaysBetween } from './calendarDates';
 import { findLatestStep } from './status';
 
 /** The date of a Sent or At Seller return's latest step. Null for any other return. */
@@ -10,12 +10,6 @@ export function getRefundWaitStartDate(returnItem) {
   }
   const latestStep = findLatestStep(returnItem);
   return latestStep && latestStep.status !== 'toSend' ? latestStep.date : null;
-}
-
-/** The first date on which the refund counts as late, or null. */
-export function getLateRefundDate(returnItem) {
-  const startDate = getRefundWaitStartDate(returnItem);
-  return startDate && addCalendarDays(startDate, LATE_REFUND_DAYS);
 }
 
 /** How much a settled return's actual refund is below the expected one. 0 when it is not. */

@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { getDeviceTime } from './zonedTime';
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
@@ -14,25 +15,21 @@ export function isCalendarDate(value) {
   return value.slice(8) <= '28' || !Number.isNaN(parseCalendarDate(value).getTime());
 }
 
-/** Returns the local calendar date of a Date or a timestamp in milliseconds. */
+/** Returns the calendar date of a Date or timestamp in the device's current time zone. */
 export function toCalendarDate(dateOrTimestamp) {
-  return formatISO(dateOrTimestamp, { representation: 'date' });
+  return getDeviceTime(dateOrTimestamp).date;
 }
 
-/** Returns the Date at the local start of `calendarDate`. */
+/** Returns local noon, which is on `calendarDate` in nearby time zones too. */
 export function parseCalendarDate(calendarDate) {
-  return parseISO(calendarDate);
+  return parseISO(`${calendarDate}T12:00`);
 }
 
 export function addCalendarDays(calendarDate, dayCount) {
-  return toCalendarDate(addDays(parseCalendarDate(calendarDate), dayCount));
+  return formatISO(addDays(parseCalendarDate(calendarDate), dayCount), { representation: 'date' });
 }
 
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
-}
-
-export function getNextMidnightTimestamp(timestamp) {
-  return parseCalendarDate(addCalendarDays(toCalendarDate(timestamp), 1)).getTime();
 }

@@ -1,8 +1,9 @@
 import { DEADLINE_WARNING_DAYS, LATE_REFUND_DAYS } from '../constants/limits';
 import { MAX_SCHEDULED_REMINDERS, REMINDER_HOUR } from '../constants/reminders';
 import { getRefundWaitStartDate } from './attention';
-import { addCalendarDays, toCalendarDate } from './calendarDates';
+import { addCalendarDays } from './calendarDates';
 import { buildDeadlineSoonText, buildDeadlineTodayText, buildLateRefundText } from './reminderText';
+import { getDeviceTime } from './zonedTime';
 
 const getDeadline = ({ status, returnDeadline }) => (status === 'toSend' ? returnDeadline : null);
 
@@ -29,8 +30,8 @@ const RULES = [
 ];
 
 function getFirstFutureDate(now) {
-  const today = toCalendarDate(now);
-  return new Date(now).getHours() < REMINDER_HOUR ? today : addCalendarDays(today, 1);
+  const { date, hour } = getDeviceTime(now);
+  return hour < REMINDER_HOUR ? date : addCalendarDays(date, 1);
 }
 
 function isSooner(baseDate, returnItem, candidate) {
@@ -116,9 +117,10 @@ export function hasReminders(returnItem) {
 /** Whether `reminder`'s time passed earlier today and `returnItem` still calls for it. */
 export function isReminderDue(reminder, returnItem, now) {
   const rule = RULES.find(({ kind }) => kind === reminder.kind);
+  const { date, hour } = getDeviceTime(now);
   return (
-    reminder.date === toCalendarDate(now) &&
-    reminder.date < getFirstFutureDate(now) &&
+    reminder.date === date &&
+    hour >= REMINDER_HOUR &&
     rule.getBaseDate(returnItem) === addCalendarDays(reminder.date, -rule.offsetDays)
   );
 }

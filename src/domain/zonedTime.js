@@ -1,28 +1,38 @@
 // Hermes caches the time zone of Date until the process ends, so local Date arithmetic is wrong
-// after travel. Intl converts with an explicit time zone.
+// after travel. These conversions go through Intl, which asks the system.
 const formatsByTimeZone = new Map();
 
-function getWallClockFormat(timeZone) {
-  if (!formatsByTimeZone.has(timeZone)) {
-    const format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      hour12: false,
-    });
-    formatsByTimeZone.set(timeZone, format);
-  }
-  return formatsByTimeZone.get(timeZone);
+/** An undefined `timeZone` means the device's zone at the time of this call. */
+function createWallClockFormat(timeZone) {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    hour12: false,
+  });
+}
+
+/** Returns the Date whose UTC fields are what the clocks of `format` show at `timestamp`. */
+function readWallClock(format, timestamp) {
+  const [month, day, year, hour, minute] = format.format(timestamp).match(/\d+/g).map(Number);
+  // With `hour12: false`, some engines write midnight as 24.
+  return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
+}
+
+/** Returns the calendar `date` and the `hour` of `timestamp` in the device's current time zone. */
+export function getDeviceTime(timestamp) {
+  const wallClock = readWallClock(createWallClockFormat(), timestamp);
+  return { date: wallClock.toISOString().slice(0, 10), hour: wallClock.getUTCHours() };
 }
 
 function getUtcOffsetMs(timestamp, timeZone) {
-  const wallClockText = getWallClockFormat(timeZone).format(timestamp);
-  const [month, day, year, hour, minute] = wallClockText.match(/\d+/g).map(Number);
-  // With `hour12: false`, some engines write midnight as 24.
-  return Date.UTC(year, month - 1, day, hour % 24, minute) - timestamp;
+  if (!formatsByTimeZone.has(timeZone)) {
+    formatsByTimeZone.set(timeZone, createWallClockFormat(timeZone));
+  }
+  return readWallClock(formatsByTimeZone.get(timeZone), timestamp) - timestamp;
 }
 
 /** Returns the timestamp at which clocks in the IANA `timeZone` show `hour`:00 on `date`. */

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../context/ServicesContext';
-import { getNextMidnightTimestamp } from '../domain/calendarDates';
 import { startWriting } from '../store/storageThunks';
 import { refreshDateAndLocale } from '../store/viewSlice';
+
+const MINUTE_MS = 60_000;
 
 /** Keeps "today" current, and writes pending changes before the system can suspend the app. */
 export function useAppLifecycle() {
@@ -11,24 +12,24 @@ export function useAppLifecycle() {
   const { appState, clock } = useServices();
 
   useEffect(() => {
-    let midnightTimer;
-    function refreshUntilMidnight() {
-      clearTimeout(midnightTimer);
+    let refreshTimer;
+    // Midnight starts a minute in every time zone.
+    function refreshEveryMinute() {
+      clearTimeout(refreshTimer);
       dispatch(refreshDateAndLocale());
-      const now = clock.now();
-      midnightTimer = setTimeout(refreshUntilMidnight, getNextMidnightTimestamp(now) - now);
+      refreshTimer = setTimeout(refreshEveryMinute, MINUTE_MS - (clock.now() % MINUTE_MS));
     }
 
-    refreshUntilMidnight();
+    refreshEveryMinute();
     const unsubscribe = appState.subscribe((state) => {
       if (state === 'active') {
-        refreshUntilMidnight();
+        refreshEveryMinute();
       } else {
         dispatch(startWriting());
       }
     });
     return () => {
-      clearTimeout(midnightTimer);
+      clearTimeout(refreshTimer);
       unsubscribe();
     };
   }, [appState, clock, dispatch]);

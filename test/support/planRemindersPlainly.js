@@ -1,4 +1,4 @@
-import { getLateRefundDate } from '../../src/domain/attention';
+import { getRefundWaitStartDate } from '../../src/domain/attention';
 import { addCalendarDays } from '../../src/domain/calendarDates';
 import {
   buildDeadlineSoonText,
@@ -16,9 +16,10 @@ const KINDS = Object.keys(TEXT_BUILDERS);
 
 function listOccurrences(returnItem) {
   const deadline = returnItem.status === 'toSend' ? returnItem.returnDeadline : null;
+  const waitStartDate = getRefundWaitStartDate(returnItem);
   return [
     { kind: 'deadlineToday', date: deadline },
-    { kind: 'lateRefund', date: getLateRefundDate(returnItem) },
+    { kind: 'lateRefund', date: waitStartDate && addCalendarDays(waitStartDate, 14) },
     { kind: 'deadlineSoon', date: deadline && addCalendarDays(deadline, -3) },
   ]
     .filter(({ date }) => date !== null)

@@ -8,13 +8,12 @@ import { createSeededStorage } from './loadStore';
 
 export const TODAY = '2027-01-10';
 
-const NOON_MS = 12 * 60 * 60 * 1000;
 const SETTLE_MS = 50;
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 // Every test of a file that imports this module starts at local noon on TODAY, on a phone.
 beforeEach(() => {
-  jest.useFakeTimers({ now: parseCalendarDate(TODAY).getTime() + NOON_MS });
+  jest.useFakeTimers({ now: parseCalendarDate(TODAY) });
   Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
 });
 
