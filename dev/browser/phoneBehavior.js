@@ -55,7 +55,10 @@ export function emulatePhoneBehavior({ fontScale }) {
   emulateBackButton();
   cancelClickAfterDrag();
   applyFontScale(fontScale);
-  // The bottom sheet's text input calls this on blur.
+  // The bottom sheet's text input calls these two.
+  HTMLInputElement.prototype.getScrollableNode = function getScrollableNode() {
+    return this;
+  };
   TextInput.State.currentlyFocusedInput = () => null;
   // Fields draw their own focus ring, and switches take a phone's shape.
   addStyles(`

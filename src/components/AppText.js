@@ -39,7 +39,7 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
 }
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1, maxWidth: '100%' },
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 
   display: { fontFamily: SERIF_FONT, fontSize: 38, lineHeight: 48 },

@@ -34,12 +34,12 @@ function CurrencyList({ selectedCode, onSelect }) {
         contentContainerStyle={{ paddingBottom: bottom }}
         initialNumToRender={14}
         windowSize={5}
-        renderItem={({ item: { code, name } }) => (
+        renderItem={({ item: { code, name, countries } }) => (
           <ListRow
             role="radio"
             aria-checked={code === selectedCode}
             title={name}
-            subtitle={code}
+            subtitle={countries.length === 1 ? `${code} · ${countries[0]}` : code}
             trailingIcon={code === selectedCode ? 'check' : null}
             onPress={() => onSelect(code)}
           />

@@ -1,7 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../constants/theme';
+import { useLayoutMode } from '../context/LayoutContext';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+
+const LARGE_TEXT_ICON_SCALE = 1.4;
 
 export function IconButton({
   icon,
@@ -11,9 +14,10 @@ export function IconButton({
   style,
   ...touchableProps
 }) {
+  const { isLargeText } = useLayoutMode();
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
-      <Icon name={icon} size={size} color={color} />
+      <Icon name={icon} size={isLargeText ? size * LARGE_TEXT_ICON_SCALE : size} color={color} />
     </Touchable>
   );
 }

@@ -13,15 +13,20 @@ import { SHEET_HOST_NAME, useSheetRegistration } from './SheetHost';
 const FULL_HEIGHT = ['100%'];
 const TOP_GAP = 24;
 
-function Backdrop(backdropProps) {
+function DimBackdrop(backdropProps) {
   return (
     <BottomSheetBackdrop
       {...backdropProps}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={false}
+      accessibilityRole="none"
     />
   );
+}
+
+function ClearBackdrop(backdropProps) {
+  return <DimBackdrop {...backdropProps} opacity={0} />;
 }
 
 // The library's own background and handle are screen reader stops with nothing to operate.
@@ -71,7 +76,14 @@ function useCloseOnBackButton(onClose) {
  * its content, unless `isFullHeight` leaves the scrolling to a list inside it.
  * `children` render in SheetHost, so a text input's state belongs in a component inside the sheet.
  */
-export function Sheet({ title, accessory, onClose, isFullHeight = false, children }) {
+export function Sheet({
+  title,
+  accessory,
+  onClose,
+  isFullHeight = false,
+  isBackdropClear = false,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   useSheetRegistration();
@@ -91,7 +103,7 @@ export function Sheet({ title, accessory, onClose, isFullHeight = false, childre
         snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
         topInset={insets.top + TOP_GAP}
         keyboardBlurBehavior="restore"
-        backdropComponent={Backdrop}
+        backdropComponent={isBackdropClear ? ClearBackdrop : DimBackdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
         style={{ marginHorizontal: sideMargin }}

@@ -7,7 +7,11 @@ const NON_MONETARY_CODES =
 
 const CURRENCIES = isoCurrencies
   .filter(({ code }) => !NON_MONETARY_CODES.test(code))
-  .map(({ code, currency, countries }) => ({ code, name: currency, countries }));
+  .map(({ code, currency, countries }) => ({
+    code,
+    name: currency,
+    countries: countries.map((country) => country.replace(/ \(.*\)/, '')),
+  }));
 
 function getCurrency(code) {
   // The device's region can use a currency that is newer than the list.

@@ -52,7 +52,7 @@ describe('fields', () => {
     await openJacketForm();
     await pressButton('Currency, USD');
     await typeText('Search currencies', 'yen');
-    await pressButton('Yen, JPY', 'radio');
+    await pressButton('Yen, JPY · Japan', 'radio');
     expect(getField('Expected refund').getByText('JPY amounts have no decimals')).toBeOnTheScreen();
   });
 

@@ -8,8 +8,9 @@ import { formatQuantity } from '../../domain/textRules';
 import { selectHasReturns } from '../../store/listSelectors';
 import { updateSettings } from '../../store/settings';
 import { setSearchQuery } from '../../store/viewSlice';
+import { AddReturnButton } from './AddReturnButton';
 
-function NoReturns({ onAdd }) {
+function NoReturns() {
   return (
     <View style={styles.noReturns}>
       <StateMessage
@@ -17,18 +18,18 @@ function NoReturns({ onAdd }) {
         title="No returns yet"
         message="Add something you’re sending back. Keep its code, its deadline and your refund in one place."
       >
-        <Button icon="plus" label="Add" onPress={onAdd} />
+        <AddReturnButton label="Add" />
       </StateMessage>
     </View>
   );
 }
 
 /** Explains why the list has no rows. */
-export function EmptyList({ query, hiddenClosedCount, onAdd }) {
+export function EmptyList({ query, hiddenClosedCount }) {
   const dispatch = useDispatch();
   const hasReturns = useSelector(selectHasReturns);
   if (!hasReturns) {
-    return <NoReturns onAdd={onAdd} />;
+    return <NoReturns />;
   }
 
   if (hiddenClosedCount === 0) {

@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { SyncProgress } from '../../components/SyncProgress';
+import { useLayoutMode } from '../../context/LayoutContext';
 import { selectHasReturns } from '../../store/listSelectors';
+import { AddReturnButton } from './AddReturnButton';
 import { CorruptRecordsBanner } from './CorruptRecordsBanner';
 import { ListFilters } from './ListFilters';
 import { OpenTotalCard } from './OpenTotalCard';
@@ -10,9 +12,12 @@ import { SyncBanner } from './SyncBanner';
 
 export function ListHeader() {
   const hasReturns = useSelector(selectHasReturns);
+  const { isLargeText } = useLayoutMode();
   return (
     <View style={styles.header}>
       <ScreenTitle>Returns</ScreenTitle>
+      {/* At large text sizes, a floating button would cover the rows. */}
+      {hasReturns && isLargeText && <AddReturnButton />}
       <CorruptRecordsBanner />
       <SyncBanner />
       <SyncProgress />

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen';
 import { SCREEN_MARGIN } from '../../constants/theme';
+import { useLayoutMode } from '../../context/LayoutContext';
 import { useManualSync } from '../../hooks/useManualSync';
 import { selectHasReturns, selectListRows } from '../../store/listSelectors';
 import { selectSearchQuery } from '../../store/viewSlice';
@@ -23,7 +23,7 @@ const getRowType = (row) => row.type;
 
 /** On a tablet it is the side pane, and `selectedReturnId` is the return shown beside it. */
 export function ReturnsListScreen({ isSidePane = false, selectedReturnId }) {
-  const navigation = useNavigation();
+  const { isLargeText } = useLayoutMode();
   // The search field updates first, and the rows follow.
   const query = useDeferredValue(useSelector(selectSearchQuery));
   const { rows, hiddenClosedCount } = useSelector((state) => selectListRows(state, query));
@@ -45,12 +45,10 @@ export function ReturnsListScreen({ isSidePane = false, selectedReturnId }) {
     [selectedReturnId, openRowTracker],
   );
 
-  const addReturn = () => navigation.navigate('EditReturn', {});
-
   return (
     <Screen
       isSidePane={isSidePane}
-      floatingAction={hasReturns && <AddReturnButton onPress={addReturn} />}
+      floatingAction={hasReturns && !isLargeText && <AddReturnButton isFloating />}
     >
       <FlashList
         testID="returns list"
@@ -59,9 +57,7 @@ export function ReturnsListScreen({ isSidePane = false, selectedReturnId }) {
         keyExtractor={getRowKey}
         getItemType={getRowType}
         ListHeaderComponent={ListHeader}
-        ListEmptyComponent={
-          <EmptyList query={query} hiddenClosedCount={hiddenClosedCount} onAdd={addReturn} />
-        }
+        ListEmptyComponent={<EmptyList query={query} hiddenClosedCount={hiddenClosedCount} />}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         refreshing={isSyncing}
         onRefresh={syncNow}

@@ -15,4 +15,9 @@ export const scenes = [
     query: { notificationPermission: 'denied' },
     prepare: showRemindersRow,
   },
+  {
+    name: 'reminders-error',
+    query: { notificationPermission: 'granted', notificationFault: 1 },
+    prepare: showRemindersRow,
+  },
 ];
