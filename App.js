@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { deleteTemporaryFiles } from './src/backup/temporaryFiles';
 import { LayoutProvider } from './src/context/LayoutContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { SnackbarProvider } from './src/context/SnackbarContext';
@@ -18,6 +19,7 @@ import { startPhotoFileCleanup } from './src/store/photoFileCleanup';
 function startStore(services) {
   const store = createAppStore(services);
   startPhotoFileCleanup(store, services.files);
+  deleteTemporaryFiles(services.files);
   return store;
 }
 

@@ -15,11 +15,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
 
+// On Android, the date picker requires its native modules at import.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({}));
+}
 // The test renderer has no native view tags.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 // Any console warning or error fails the test that caused it.
-let consoleMessages;
+let consoleMessages = [];
 
 beforeEach(() => {
   consoleMessages = [];
