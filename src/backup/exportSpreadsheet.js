@@ -12,7 +12,9 @@ async function sortByCreation(returnItems, task) {
   }
   await task.advance();
   const timestamps = new Float64Array([...itemsByTimestamp.keys()]).sort();
-  return [...timestamps].flatMap((timestamp) => itemsByTimestamp.get(timestamp));
+  const sortedItems = [];
+  timestamps.forEach((timestamp) => sortedItems.push(...itemsByTimestamp.get(timestamp)));
+  return sortedItems;
 }
 
 /** Writes `returnItems` to a temporary CSV file, oldest first, and returns its URI. */
