@@ -85,6 +85,41 @@ test('one copy of a duplicated photo stays', async () => {
   expect(context.getCloudNames('.jpg')).toHaveLength(1);
 });
 
+describe('two copies of a photo', () => {
+  /** Resolves to the names that remain of `copies`, an array of `[fileId, nameSuffix]`. */
+  async function cleanUpCopies(copies) {
+    const { phone, cloud, returnId } = context;
+    phone.addPhoto(returnId);
+    await phone.sync();
+    const { name, bytes } = context.findCloudFile('.jpg');
+    cloud.files.delete(`id:${name}`);
+    copies.forEach(([fileId, suffix]) => cloud.files.set(fileId, { name: name + suffix, bytes }));
+    await syncAfter(DAY_MS);
+    return context.getCloudNames('.jpg').map((cloudName) => cloudName.slice(name.length));
+  }
+
+  test.each([
+    ['1', '2'],
+    ['2', '1'],
+  ])('leave the first name when their file ids are %s and %s', async (firstId, secondId) => {
+    const copies = [
+      [firstId, '.a'],
+      [secondId, '.b'],
+    ];
+
+    expect(await cleanUpCopies(copies)).toEqual(['.a']);
+  });
+
+  test('both stay when they have the same name', async () => {
+    const copies = [
+      ['1', '.a'],
+      ['2', '.a'],
+    ];
+
+    expect(await cleanUpCopies(copies)).toEqual(['.a', '.a']);
+  });
+});
+
 test('a refused cleanup is not a sync problem', async () => {
   await pushEdit();
   await context.time.advance(DAY_MS);

@@ -2,9 +2,9 @@ import { compareVersions, hashText } from '../../domain/recordVersions';
 import { forEachInSlices } from '../../store/timeSlicing';
 import { isNewerFormatName, parseDocumentName, parsePhotoName } from './fileNames';
 
-// Every device prefers the same one of two copies, so that they never delete each other's choice.
+// Every device prefers the same one of two copies. On Android, only the name is the same on each.
 function compareCopies(first, second) {
-  return second.isUploaded - first.isUploaded || (first.fileId < second.fileId ? -1 : 1);
+  return second.isUploaded - first.isUploaded || (first.name < second.name ? -1 : 1);
 }
 
 function compareDocuments(first, second) {
@@ -13,6 +13,7 @@ function compareDocuments(first, second) {
 
 function addFile(filesById, entry, nameFields, compareFiles) {
   const file = Object.assign(nameFields, {
+    name: entry.name,
     fileId: entry.fileId,
     byteCount: entry.byteCount ?? null,
     // Android does not know the upload state.

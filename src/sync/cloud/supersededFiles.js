@@ -5,6 +5,14 @@ import { forEachInSlices } from '../../store/timeSlicing';
 // Later syncs continue, so a long cleanup never delays an edit.
 const MAX_RECORDS_PER_CLEANUP = 25;
 
+function isSuperseded(file, successor) {
+  // The cloud may hold a photo's only copies. With one order, no two devices delete both.
+  if (file.cloudAssetRef) {
+    return file.name > successor.name;
+  }
+  return file.name !== successor.name && file.version.updatedAt <= successor.version.updatedAt;
+}
+
 /** Deletes the older versions and the extra copies of each file whose successor is established. */
 export async function deleteSupersededFiles(listing, { drive, reader, now, getLocalVersion }) {
   // A document that this device has not pulled has not passed the hash and schema checks.
@@ -13,13 +21,7 @@ export async function deleteSupersededFiles(listing, { drive, reader, now, getLo
   const isEstablished = (file) =>
     file?.isUploaded && now - file.createdAt >= SUPERSEDED_FILE_RETENTION_MS && isPulled(file);
   const findSupersededFiles = (listedFiles, successor) =>
-    isEstablished(successor)
-      ? listedFiles.filter(
-          (file) =>
-            file !== successor &&
-            (file.cloudAssetRef || file.version.updatedAt <= successor.version.updatedAt),
-        )
-      : [];
+    isEstablished(successor) ? listedFiles.filter((file) => isSuperseded(file, successor)) : [];
 
   const groups = [];
   for (const filesById of [listing.documentsById, listing.photosById]) {
