@@ -52,7 +52,10 @@ export async function createBrowserServices(query) {
     }),
     imageProcessor: createBrowserImageProcessor(files),
     locale: createFakeLocale(),
-    notifications: createFakeNotifications({ permission: query.notificationPermission }),
+    notifications: createFakeNotifications({
+      permission: query.notificationPermission,
+      faults: query.notificationFault ? { listScheduled: new Error('Simulated fault') } : {},
+    }),
     sharing: createBrowserSharing({ files, dialogs }),
     splashScreen: { hide: doNothing },
     storage: createBrowserStorage(deviceName, query.storageFault),

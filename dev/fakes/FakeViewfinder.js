@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop, SvgXml } from 'react-native-svg';
 import { AppText } from '../../src/components/AppText';
-import { Chip } from '../../src/components/Chip';
+import { Chip, ChipRow } from '../../src/components/Chip';
+import { useLayoutMode } from '../../src/context/LayoutContext';
 import { renderBarcodeSvg } from '../../src/domain/barcodeEncoder';
 import { SAMPLE_LABELS } from './sampleLabels';
 
@@ -28,6 +29,7 @@ function Cardboard({ isLit }) {
 /** Shows a sample label on a parcel. Picking one sends its events to `onScan`. */
 export function FakeViewfinder({ style, isTorchOn, onScan }) {
   const insets = useSafeAreaInsets();
+  const { isLargeText } = useLayoutMode();
   const [platform, setPlatform] = useState('ios');
   const [labelSvg, setLabelSvg] = useState(() => renderBarcodeSvg(SAMPLE_LABELS[0].content));
 
@@ -44,20 +46,29 @@ export function FakeViewfinder({ style, isTorchOn, onScan }) {
       <View style={[styles.label, { marginTop: insets.top + 52 }]}>
         <SvgXml xml={labelSvg} width="100%" height="100%" />
       </View>
-      <View style={[styles.controls, { bottom: insets.bottom + 8 }]}>
-        <AppText variant="overline" color="white" allowFontScaling={false} style={styles.caption}>
-          Preview camera: pick a label to scan
-        </AppText>
-        <ScrollView horizontal contentContainerStyle={styles.chips}>
-          <Chip
-            isSelected
-            icon="swap-horizontal"
-            label={`${PLATFORM_NAMES[platform]} events`}
-            onPress={() => setPlatform(platform === 'ios' ? 'android' : 'ios')}
-          />
-          {SAMPLE_LABELS.map((label) => (
-            <Chip key={label.name} label={label.name} onPress={() => scanLabel(label)} />
-          ))}
+      <View
+        style={[
+          styles.controls,
+          { bottom: insets.bottom + 8, maxHeight: isLargeText ? '14%' : '30%' },
+        ]}
+      >
+        {!isLargeText && (
+          <AppText variant="overline" color="white">
+            Preview camera: pick a label to scan
+          </AppText>
+        )}
+        <ScrollView>
+          <ChipRow>
+            <Chip
+              isSelected
+              icon="swap-horizontal"
+              label={`${PLATFORM_NAMES[platform]} events`}
+              onPress={() => setPlatform(platform === 'ios' ? 'android' : 'ios')}
+            />
+            {SAMPLE_LABELS.map((label) => (
+              <Chip key={label.name} label={label.name} onPress={() => scanLabel(label)} />
+            ))}
+          </ChipRow>
         </ScrollView>
       </View>
     </View>
@@ -74,7 +85,5 @@ const styles = StyleSheet.create({
     backgroundColor: '#FFFFFF',
     transform: [{ rotate: '-2deg' }],
   },
-  controls: { position: 'absolute', start: 0, end: 0 },
-  caption: { paddingHorizontal: 16 },
-  chips: { gap: 8, paddingHorizontal: 16 },
+  controls: { position: 'absolute', start: 16, end: 16 },
 });

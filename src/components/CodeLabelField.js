@@ -11,7 +11,6 @@ export function CodeLabelField({ control, onSubmit }) {
       name="label"
       rules={LABEL_RULES}
       label="Label (optional)"
-      placeholder="Such as Drop-off"
       returnKeyType="done"
       onSubmitEditing={onSubmit}
     />

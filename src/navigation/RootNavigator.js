@@ -17,7 +17,12 @@ const Stack = createNativeStackNavigator();
 
 // These screens cover the tab bar. They are pushed, not presented: an iOS modal would also cover
 // the sheets, which render outside the navigator.
-const SCREEN_OPTIONS = { headerShown: false, animation: 'slide_from_bottom' };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animation: 'slide_from_bottom',
+  // On iOS 26, a swipe anywhere would go back instead of paging through codes or photos.
+  fullScreenGestureEnabled: false,
+};
 
 function useNavigationTheme() {
   const { colors, isDark } = useTheme();

@@ -3,6 +3,7 @@ import { OPEN_STATUSES } from '../constants/statuses';
 import { createEncoding } from '../domain/barcodeEncoder';
 import { isImageCode, isShortPayload } from '../domain/codeRules';
 import { isLiveRecord } from '../domain/records';
+import { listChangedKeys } from '../domain/tableChanges';
 import { selectReturnItem } from './recordSelectors';
 import { deleteSymbolFile, listCachedCodeIds, writeSymbolFile } from './symbolFiles';
 import { selectEncoding } from './symbolsSlice';
@@ -78,25 +79,16 @@ export function startIdleEncoder({ store, files, getIdleMs }) {
     timer ??= setTimeout(runStep, STEP_INTERVAL_MS);
   }
 
-  function deleteFilesOfDeletedCodes(previousCodes) {
-    for (const codeId in previousCodes) {
-      const code = returnCodes[codeId];
-      if (code !== previousCodes[codeId] && !isLiveRecord(code)) {
-        deleteCachedCode(codeId);
-      }
-    }
-  }
-
   const unsubscribe = store.subscribe(() => {
     const state = store.getState();
     if (state.returnCodes === returnCodes && state.returnItems === returnItems) {
       return;
     }
-    const previousCodes = returnCodes;
+    // A first sync brings thousands of tombstones of codes that this device never had.
+    listChangedKeys(returnCodes, state.returnCodes)
+      .filter((id) => isLiveRecord(returnCodes[id]) && !isLiveRecord(state.returnCodes[id]))
+      .forEach(deleteCachedCode);
     ({ returnCodes, returnItems } = state);
-    if (returnCodes !== previousCodes) {
-      deleteFilesOfDeletedCodes(previousCodes);
-    }
     queue = null;
     scheduleStep();
   });

@@ -1,5 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-import { Provider } from 'react-redux';
+import { screen } from '@testing-library/react-native';
+import { createFakeCloudDrive } from '../../dev/fakes/fakeCloudDrive';
+import { createFakeCloud } from '../../dev/fakes/fakeCloudDriveAccount';
+import { createFakeFiles } from '../../dev/fakes/fakeFiles';
 import { deleteCode } from '../../src/store/codeThunks';
 import { deleteReturnItem } from '../../src/store/returnThunks';
 import { saveRecords } from '../../src/store/saveRecords';
@@ -10,27 +12,42 @@ import {
   startAddingCode,
 } from '../support/codeActions';
 import { buildCodeOverrides } from '../support/codeFixtures';
+import { startOtherDevice } from '../support/otherDevice';
 import { buildReturnCode } from '../support/recordBuilders';
+import { advanceTime } from '../support/renderApp';
 import { getDialog, pressButton } from '../support/userActions';
 
-/** Changes the records underneath the open screen, as a sync does. */
-async function dispatchInBackground(action) {
-  await act(async () => screen.UNSAFE_getByType(Provider).props.store.dispatch(action));
+const SYNC_WAIT_MS = 30_000;
+
+/** Opens a return with `codeCount` codes that a second device has too. */
+async function renderSyncedReturn(codeCount) {
+  const cloud = createFakeCloud();
+  const files = createFakeFiles();
+  const services = { files, cloudDrive: createFakeCloudDrive({ files, cloud }) };
+  const app = await renderReturnWithCodes(buildCodeOverrides(codeCount), { services });
+  return { ...app, otherStore: await startOtherDevice(cloud) };
 }
 
-function addFifthCode({ returnItems: [{ id }] }) {
-  return dispatchInBackground(saveRecords({ returnCodes: [buildReturnCode({ returnId: id })] }));
+/** Dispatches `action` on the second device and waits until the change has synced. */
+async function dispatchElsewhere({ otherStore }, action) {
+  otherStore.dispatch(action);
+  await advanceTime(SYNC_WAIT_MS);
+}
+
+function addFifthCode(app) {
+  const code = buildReturnCode({ returnId: app.returnItems[0].id });
+  return dispatchElsewhere(app, saveRecords({ returnCodes: [code] }));
 }
 
 test.each(['Scan', 'Create'])('%s says so when the return is deleted', async (method) => {
-  const { returnItems } = await renderReturnWithCodes([]);
+  const app = await renderSyncedReturn(0);
   await startAddingCode(method);
-  await dispatchInBackground(deleteReturnItem(returnItems[0].id));
+  await dispatchElsewhere(app, deleteReturnItem(app.returnItems[0].id));
   expect(screen.getByRole('heading', { name: 'This return was deleted' })).toBeOnTheScreen();
 });
 
 test.each(['Scan', 'Create'])('%s opens on the limit when the return is full', async (method) => {
-  const app = await renderReturnWithCodes(buildCodeOverrides(4));
+  const app = await renderSyncedReturn(4);
   await pressButton('Add code');
   await addFifthCode(app);
   await pressButton(new RegExp(`^${method}, `));
@@ -38,7 +55,7 @@ test.each(['Scan', 'Create'])('%s opens on the limit when the return is full', a
 });
 
 test('Save reports a limit that was reached while the sheet was open', async () => {
-  const app = await renderReturnWithCodes(buildCodeOverrides(4));
+  const app = await renderSyncedReturn(4);
   await startAddingCode('Scan');
   await emitScan(app.services, { type: 'qr', data: 'NEW' });
   await addFifthCode(app);
@@ -47,16 +64,16 @@ test('Save reports a limit that was reached while the sheet was open', async () 
 });
 
 test('Code Display stays on its code when an earlier code is deleted', async () => {
-  const { returnCodes } = await renderReturnWithCodes(buildCodeOverrides(3));
+  const app = await renderSyncedReturn(3);
   await pressButton(/^Parcel 2, /);
-  await dispatchInBackground(deleteCode(returnCodes[0].id));
+  await dispatchElsewhere(app, deleteCode(app.returnCodes[0].id));
   expect((await decodeShownSymbol('QR barcode', 'qr')).payload).toBe('RMA-2');
 });
 
 test('Code Display says so and restores the brightness when its last code is deleted', async () => {
-  const { returnCodes, services } = await renderReturnWithCodes([{}]);
+  const app = await renderSyncedReturn(1);
   await pressButton('Show code');
-  await dispatchInBackground(deleteCode(returnCodes[0].id));
+  await dispatchElsewhere(app, deleteCode(app.returnCodes[0].id));
   expect(screen.getByRole('heading', { name: 'No code to show' })).toBeOnTheScreen();
-  expect(services.brightness.isMaximized).toBe(false);
+  expect(app.services.brightness.isMaximized).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ZoomableImage } from '../../components/ZoomableImage';
 import { useTheme } from '../../context/ThemeContext';
@@ -13,7 +13,13 @@ export function CodeImage({ code, size, isCurrent, onZoomChange }) {
   // An image that leaves the screen while zoomed must not keep the pager locked.
   useEffect(() => (isCurrent ? () => onZoomChange(false) : undefined), [isCurrent, onZoomChange]);
   return (
-    <View style={[size, { backgroundColor: colors.surfaceMuted }]}>
+    <View
+      style={[
+        size,
+        styles.frame,
+        { backgroundColor: colors.surfaceMuted, borderColor: colors.border },
+      ]}
+    >
       {isCurrent && (
         <ZoomableImage
           photo={photo}
@@ -24,3 +30,7 @@ export function CodeImage({ code, size, isCurrent, onZoomChange }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { borderTopWidth: 1, borderBottomWidth: 1 },
+});

@@ -43,7 +43,7 @@ export function DisplayFooter({ returnItem, ...pageProps }) {
   const bottomInset = useBottomInset();
   const { label, icon } = STATUSES[returnItem.status];
   return (
-    <ContentColumn style={{ paddingBottom: bottomInset + 10 }}>
+    <ContentColumn style={{ paddingTop: 4, paddingBottom: bottomInset + 10 }}>
       {pageProps.pageCount > 1 && <PageControl {...pageProps} />}
       {returnItem.status === 'toSend' ? (
         <Button

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { RADII, SCREEN_MARGIN } from '../../constants/theme';
+import { useLayoutMode } from '../../context/LayoutContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { HeaderScrim } from './HeaderScrim';
@@ -24,6 +25,7 @@ export function Viewfinder({ title, hasAccess, codeCapture, onUnavailable, onTyp
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isFocused = useIsFocused();
+  const { isLargeText } = useLayoutMode();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const hasRead = codeCapture.capture !== null;
   const overlayStyle = { backgroundColor: colors.mediaOverlay };
@@ -66,15 +68,21 @@ export function Viewfinder({ title, hasAccess, codeCapture, onUnavailable, onTyp
       </View>
       <ScanFrame
         hasRead={hasRead}
-        style={{ marginTop: height * FRAME_GAP_FRACTION, height: height * FRAME_HEIGHT_FRACTION }}
+        style={{
+          marginTop: isLargeText ? 0 : height * FRAME_GAP_FRACTION,
+          height: height * FRAME_HEIGHT_FRACTION,
+        }}
       />
       {!hasRead && (
         <ScrollView style={styles.guide} contentContainerStyle={styles.guideContent}>
-          <View style={[styles.hint, overlayStyle]}>
-            <AppText variant="control" color="white" isCentered>
-              Hold the code inside the frame
-            </AppText>
-          </View>
+          {/* At large text sizes, the hint would cover most of the camera's image. */}
+          {!isLargeText && (
+            <View style={[styles.hint, overlayStyle]}>
+              <AppText variant="control" color="white" isCentered>
+                Hold the code inside the frame
+              </AppText>
+            </View>
+          )}
           <Button
             role="link"
             variant="text"
