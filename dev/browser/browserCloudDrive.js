@@ -28,7 +28,7 @@ function createBrowserCloud() {
   };
 }
 
-/** `cloudFault` is the preview's query parameter: 'off', 'slow', 'full' or absent. */
+/** `cloudFault` is the preview's query parameter. */
 export function createBrowserCloudDrive({ files, cloudFault, provider }) {
   const drive = createFakeCloudDrive({ files, provider, cloud: createBrowserCloud() });
   if (cloudFault === 'off') {
@@ -39,5 +39,6 @@ export function createBrowserCloudDrive({ files, cloudFault, provider }) {
   }
   drive.faults.isSlow = cloudFault === 'slow';
   drive.faults.isFull = cloudFault === 'full';
+  drive.faults.hasIdentityChanged = cloudFault === 'accountChanged';
   return drive;
 }
