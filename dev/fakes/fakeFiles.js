@@ -95,6 +95,9 @@ export function createFakeFiles(contents = new Map()) {
       contents.delete(sourceUri);
       contents.set(destinationUri, bytes);
     },
+    async deleteLargeFile(uri) {
+      contents.delete(uri);
+    },
     deleteFile(uri) {
       contents.delete(uri);
     },

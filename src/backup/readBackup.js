@@ -155,9 +155,9 @@ export async function readBackup(pickedDocument, { files, ids }, task) {
     throw backupError;
   } finally {
     reader?.close();
-    files.deleteFile(archiveUri);
+    await files.deleteLargeFile(archiveUri);
     if (pickedDocument.isTemporaryCopy) {
-      files.deleteFile(pickedDocument.uri);
+      await files.deleteLargeFile(pickedDocument.uri);
     }
   }
 }

@@ -29,7 +29,7 @@ export async function writeTemporaryFile(files, uri, writeContent) {
   } catch (error) {
     // Classified first, because the deletion frees space.
     const backupError = toBackupError(error, files);
-    files.deleteFile(uri);
+    await files.deleteLargeFile(uri);
     throw backupError;
   }
 }

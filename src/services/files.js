@@ -1,5 +1,6 @@
 // A method returns a promise only when its native call is asynchronous.
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { deleteAsync } from 'expo-file-system/legacy';
 
 function prepareDestination(uri) {
   const file = new File(uri);
@@ -65,6 +66,9 @@ export const files = {
   async moveFile(sourceUri, destinationUri) {
     await new File(sourceUri).move(prepareDestination(destinationUri), { overwrite: true });
   },
+
+  /** `File.delete` blocks the JavaScript thread for longer than a frame at 100 MB. */
+  deleteLargeFile: (uri) => deleteAsync(uri, { idempotent: true }),
 
   deleteFile(uri) {
     const file = new File(uri);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { deleteAsync } from 'expo-file-system/legacy';
 import { createFakeFiles } from '../../dev/fakes/fakeFiles';
 import { files as deviceFiles } from '../../src/services/files';
 
@@ -95,4 +96,9 @@ test('fakeFiles.getMd5 returns the RFC 1321 digest of "abc"', () => {
   const files = createFakeFiles();
   files.writeText('file:///abc', 'abc');
   expect(files.getMd5('file:///abc')).toBe('900150983cd24fb0d6963f7d28e17f72');
+});
+
+test('files.deleteLargeFile requests an asynchronous, idempotent deletion', async () => {
+  await deviceFiles.deleteLargeFile('file:///cache/backup.zip');
+  expect(deleteAsync).toHaveBeenCalledWith('file:///cache/backup.zip', { idempotent: true });
 });

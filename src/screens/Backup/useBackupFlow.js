@@ -50,7 +50,7 @@ export function useBackupFlow() {
       const sharesAtOnce = backup.omittedPhotos.length === 0 && navigation.isFocused();
       await waitForUser(task, { name: 'backupReady', backup, sharesAtOnce });
     } finally {
-      files.deleteFile(backup.uri);
+      await files.deleteLargeFile(backup.uri);
     }
   }
 
