@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -6,6 +7,7 @@ import { FormSection } from '../../components/FormSection';
 import { STATUSES } from '../../constants/statuses';
 import { addCalendarDays } from '../../domain/calendarDates';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useReturnItem } from '../../hooks/useReturnItem';
 import { DateField } from './DateField';
 import { setFieldValue } from './formControls';
 
@@ -18,12 +20,21 @@ const STEP_LABELS = {
 };
 const STEP_FIELDS = Object.keys(STEP_LABELS);
 
-export function DatesSection({ form, status, applyValues }) {
-  const { control } = form;
+/** `dates` are step dates to enter and validate at once. */
+export function DatesSection({ form, returnId, dates, applyValues }) {
+  const { control, setValue, trigger } = form;
+  const status = useReturnItem(returnId)?.status ?? 'toSend';
   const { today } = useFormatters();
   const [itemReceivedAt] = useWatch({ control, name: STEP_FIELDS });
   const nextStatus = applyValues(form.getValues()).returnItem.status;
   const setDeadline = (date) => setFieldValue(form, 'returnDeadline', date);
+
+  useEffect(() => {
+    if (dates) {
+      Object.entries(dates).forEach(([name, date]) => setValue(name, date, { shouldDirty: true }));
+      trigger(undefined, { shouldFocus: true });
+    }
+  }, [dates, setValue, trigger]);
 
   return (
     <FormSection title="Dates" icon="calendar-blank-outline">

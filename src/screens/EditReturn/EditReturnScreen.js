@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { DeferredContent } from '../../components/DeferredContent';
 import { DeletedReturnMessage } from '../../components/DeletedReturnMessage';
 import { FormScreen } from '../../components/FormScreen';
 import { FormSection } from '../../components/FormSection';
@@ -12,40 +11,27 @@ import { getEditableReturnItem } from '../../store/returnThunks';
 import { DatesSection } from './DatesSection';
 import { ItemSection } from './ItemSection';
 import { RefundSection } from './RefundSection';
+import { SaveActions } from './SaveActions';
 import { TrackingField } from './TrackingField';
 import { useReturnForm } from './useReturnForm';
 
 function ReturnForm({ initialItem, isNew, dates, focusField }) {
-  const { form, latestItem, applyValues, isDeleted, submitForm } = useReturnForm(initialItem, {
-    isNew,
-  });
-  const { control, setValue, trigger } = form;
-
-  useEffect(() => {
-    if (dates) {
-      Object.entries(dates).forEach(([name, date]) => setValue(name, date, { shouldDirty: true }));
-      trigger(undefined, { shouldFocus: true });
-    }
-  }, [dates, setValue, trigger]);
-
-  const actions = (
-    <>
-      {isDeleted && (
-        <Banner icon="delete-outline" message="This return was deleted on another device." />
-      )}
-      <Button label={isDeleted ? 'Keep this return' : 'Save'} onPress={submitForm} />
-    </>
-  );
-
+  const { form, applyValues } = useReturnForm(initialItem);
+  const returnId = initialItem.id;
   return (
-    <FormScreen title={isNew ? 'New return' : 'Edit return'} actions={actions}>
+    <FormScreen
+      title={isNew ? 'New return' : 'Edit return'}
+      actions={<SaveActions form={form} returnId={returnId} isNew={isNew} />}
+    >
       <ItemSection form={form} isNew={isNew} />
-      <RefundSection form={form} focusField={focusField} />
-      <DatesSection form={form} status={latestItem.status} applyValues={applyValues} />
-      <FormSection title="Proof and notes" icon="text-box-outline">
-        <TrackingField form={form} returnId={initialItem.id} />
-        <FormTextField control={control} name="notes" label="Notes" multiline />
-      </FormSection>
+      <DeferredContent>
+        <RefundSection form={form} focusField={focusField} />
+        <DatesSection form={form} returnId={returnId} dates={dates} applyValues={applyValues} />
+        <FormSection title="Proof and notes" icon="text-box-outline">
+          <TrackingField form={form} returnId={returnId} />
+          <FormTextField control={form.control} name="notes" label="Notes" multiline />
+        </FormSection>
+      </DeferredContent>
     </FormScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { DeferredContent } from '../../components/DeferredContent';
 import { DeletedReturnMessage } from '../../components/DeletedReturnMessage';
 import { IconButton } from '../../components/IconButton';
 import { PinnedActions } from '../../components/PinnedActions';
@@ -63,9 +64,11 @@ function ReturnDetail({ returnId, navigation }) {
         <ConflictCard returnItem={returnItem} />
         {isLargeText && mainActions}
         <StatusStepper returnItem={returnItem} />
-        <CodesSection returnId={returnId} />
-        <PhotosSection returnId={returnId} />
-        <DetailsSection returnItem={returnItem} />
+        <DeferredContent>
+          <CodesSection returnId={returnId} />
+          <PhotosSection returnId={returnId} />
+          <DetailsSection returnItem={returnItem} />
+        </DeferredContent>
       </ScrollContent>
       {isMenuOpen && (
         <ReturnMenu
