@@ -1,6 +1,7 @@
 const TRANSFORMED_PACKAGES = [
   '@expo',
   '@gorhom',
+  '@noble',
   '@react-native',
   '@react-navigation',
   '@reduxjs',

@@ -51,9 +51,17 @@ function applyFontScale(fontScale) {
   `);
 }
 
+/** A covered screen keeps its layout on a phone. Without one, FlashList mounts hundreds of rows. */
+function keepCoveredScreensLaidOut() {
+  addStyles(`
+    [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
+  `);
+}
+
 export function emulatePhoneBehavior({ fontScale }) {
   emulateBackButton();
   cancelClickAfterDrag();
+  keepCoveredScreensLaidOut();
   applyFontScale(fontScale);
   // The bottom sheet's text input calls these two.
   HTMLInputElement.prototype.getScrollableNode = function getScrollableNode() {

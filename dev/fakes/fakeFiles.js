@@ -1,5 +1,5 @@
-import { md5 } from '@noble/hashes/legacy';
-import { bytesToHex, concatBytes } from '@noble/hashes/utils';
+import { md5 } from '@noble/hashes/legacy.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 
 const FREE_BYTE_COUNT = 8 * 1024 ** 3;
 const NO_BYTES = new Uint8Array(0);

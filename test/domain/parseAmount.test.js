@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { formatDecimalAmount, formatMoney } from '../../src/domain/moneyFormat';
 import { parseAmount } from '../../src/domain/parseAmount';
 import cases from './cases/amounts.json';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { EMPTY_LIST_INDEX, groupListEntries, updateListIndex } from '../../src/domain/returnList';
 import { filterByQuery } from '../../src/domain/search';
 import { generateReturns } from '../support/generateReturns';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { applyTableChanges, listChangedKeys } from '../../src/domain/tableChanges';
 
 test('changes that alter nothing return the same table', () => {
