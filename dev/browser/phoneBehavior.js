@@ -3,7 +3,7 @@ import { BackHandler, Dimensions, TextInput } from 'react-native';
 
 const DRAG_DISTANCE = 10;
 
-/** Escape acts as Android's back button. */
+/** Escape closes a sheet, as Android's back button does. */
 function emulateBackButton() {
   const handlers = [];
   BackHandler.addEventListener = (_eventName, handler) => {
