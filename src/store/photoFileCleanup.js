@@ -2,6 +2,7 @@ import { PICKER_CACHE_DIRECTORY, PROCESSOR_CACHE_DIRECTORY } from '../constants/
 import { PHOTO_DIRECTORY } from '../constants/records';
 import { buildLocalPath, parseCloudAssetRef } from '../domain/photoPaths';
 import { isLiveRecord } from '../domain/records';
+import { listChangedKeys } from '../domain/tableChanges';
 import { selectPhoto } from './photoSelectors';
 import { selectIsLoaded, selectStorageStatus } from './storageStatusSlice';
 
@@ -39,9 +40,9 @@ function findOrphanRefs(state, fileNames) {
 }
 
 function findDeletedRefs(previousPhotos, photos) {
-  return Object.values(previousPhotos)
-    .filter((photo) => isLiveRecord(photo) && !isLiveRecord(photos[photo.id]))
-    .map((photo) => photo.cloudAssetRef);
+  return listChangedKeys(previousPhotos, photos)
+    .filter((id) => isLiveRecord(previousPhotos[id]) && !isLiveRecord(photos[id]))
+    .map((id) => previousPhotos[id].cloudAssetRef);
 }
 
 /**

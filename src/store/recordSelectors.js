@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { isLiveRecord } from '../domain/records';
+import { listChangedKeys } from '../domain/tableChanges';
 
 const NO_RECORDS = [];
 
@@ -11,29 +12,45 @@ export function createTableSelector(inputSelectors, computeResult) {
   });
 }
 
-function groupLiveChildren(table) {
+/**
+ * Returns a selector of a return's live records in `tableName`, sorted by `sortField`. Its index
+ * follows the table's changes, so that an edit regroups only the return that it belongs to.
+ */
+function createChildrenSelector(tableName, sortField) {
   const childrenByReturnId = new Map();
-  for (const child of Object.values(table)) {
-    if (child.deletedAt === null) {
-      const siblings = childrenByReturnId.get(child.returnId);
-      if (siblings) {
-        siblings.push(child);
-      } else {
-        childrenByReturnId.set(child.returnId, [child]);
-      }
-    }
+  let indexedTable = {};
+
+  const getChildren = (returnId) => childrenByReturnId.get(returnId) ?? NO_RECORDS;
+  const compareChildren = (first, second) =>
+    first[sortField] - second[sortField] || (first.id < second.id ? -1 : 1);
+
+  function removeChild({ id, returnId }) {
+    const siblings = getChildren(returnId).filter((child) => child.id !== id);
+    childrenByReturnId.set(returnId, siblings);
   }
-  return childrenByReturnId;
-}
 
-function sortByField(records, fieldName) {
-  return [...records].sort(
-    (first, second) => first[fieldName] - second[fieldName] || (first.id < second.id ? -1 : 1),
-  );
-}
+  function insertChild(child) {
+    const children = [...getChildren(child.returnId), child].sort(compareChildren);
+    childrenByReturnId.set(child.returnId, children);
+  }
 
-const selectCodeGroups = createTableSelector([(state) => state.returnCodes], groupLiveChildren);
-const selectPhotoGroups = createTableSelector([(state) => state.itemPhotos], groupLiveChildren);
+  return function selectChildren(state, returnId) {
+    const table = state[tableName];
+    if (table !== indexedTable) {
+      const changedIds = listChangedKeys(indexedTable, table);
+      changedIds
+        .map((id) => indexedTable[id])
+        .filter(isLiveRecord)
+        .forEach(removeChild);
+      changedIds
+        .map((id) => table[id])
+        .filter(isLiveRecord)
+        .forEach(insertChild);
+      indexedTable = table;
+    }
+    return getChildren(returnId);
+  };
+}
 
 /** Returns undefined when the return is deleted or unknown. */
 export function selectReturnItem(state, returnId) {
@@ -45,16 +62,10 @@ export const selectLiveReturnItems = createTableSelector([(state) => state.retur
   Object.values(table).filter(isLiveRecord),
 );
 
-export const selectHasCodes = (state, returnId) => selectCodeGroups(state).has(returnId);
-
 /** The return's live codes in display order. */
-export const selectCodesOfReturn = createSelector(
-  [(state, returnId) => selectCodeGroups(state).get(returnId) ?? NO_RECORDS],
-  (codes) => sortByField(codes, 'sortIndex'),
-);
+export const selectCodesOfReturn = createChildrenSelector('returnCodes', 'sortIndex');
 
 /** The return's live photos of both photo types, oldest first. */
-export const selectPhotosOfReturn = createSelector(
-  [(state, returnId) => selectPhotoGroups(state).get(returnId) ?? NO_RECORDS],
-  (photos) => sortByField(photos, 'takenAt'),
-);
+export const selectPhotosOfReturn = createChildrenSelector('itemPhotos', 'takenAt');
+
+export const selectHasCodes = (state, returnId) => selectCodesOfReturn(state, returnId).length > 0;
