@@ -16,6 +16,9 @@ const BARCODE_SCANNER_SETTINGS = {
   ],
 };
 
+// iOS restarts the session itself after this error, which has no code of its own.
+const SESSION_RESET_MESSAGE = 'Camera session was reset';
+
 /** `onScan` receives expo-camera's events, several per second while a code is in view. */
 function ScannerView({ style, isTorchOn, onScan, onUnavailable }) {
   const cameraRef = useRef(null);
@@ -37,7 +40,7 @@ function ScannerView({ style, isTorchOn, onScan, onUnavailable }) {
       barcodeScannerSettings={BARCODE_SCANNER_SETTINGS}
       onBarcodeScanned={onScan}
       onCameraReady={Platform.OS === 'ios' ? checkLenses : undefined}
-      onMountError={onUnavailable}
+      onMountError={({ message }) => message !== SESSION_RESET_MESSAGE && onUnavailable()}
     />
   );
 }

@@ -72,6 +72,12 @@ test('a mount error reports the camera as unavailable', () => {
   expect(onUnavailable).toHaveBeenCalled();
 });
 
+test('a session reset, from which iOS recovers, keeps the camera available', () => {
+  const { cameraView, onUnavailable } = renderScanner();
+  cameraView.props.onMountError({ message: 'Camera session was reset' });
+  expect(onUnavailable).not.toHaveBeenCalled();
+});
+
 // Only iOS implements getAvailableLenses.
 test.each([
   [[], Platform.OS === 'ios'],
