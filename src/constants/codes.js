@@ -11,6 +11,7 @@ export const PREVIEW_DELAY_MS = 300;
 export const CODE_ERROR_MESSAGES = {
   unreadable: PHOTO_ERROR_MESSAGES.unreadable,
   diskFull: PHOTO_ERROR_MESSAGES.diskFull,
+  writeFailed: PHOTO_ERROR_MESSAGES.writeFailed,
   returnDeleted: {
     title: 'This return was deleted',
     message: 'It was deleted before the code could be saved.',

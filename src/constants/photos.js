@@ -25,6 +25,7 @@ export const PHOTO_ERROR_MESSAGES = {
     title: 'Not enough storage',
     message: 'Free up some space on this device, then try again.',
   },
+  writeFailed: { title: 'Couldn’t save the image', message: 'Please try again.' },
   returnDeleted: {
     title: 'This return was deleted',
     message: 'It was deleted before the image could be saved.',

@@ -2,6 +2,7 @@
 import { MAX_PHOTO_EDGES, PHOTO_MIME_TYPES } from '../constants/photos';
 import { buildCloudAssetRef, buildLocalPath } from '../domain/photoPaths';
 import { createChildTombstone } from '../domain/records';
+import { isDiskFull } from './diskSpace';
 import { selectPhoto, selectRemainingPhotoCount } from './photoSelectors';
 import { selectPhotosOfReturn, selectReturnItem } from './recordSelectors';
 import { saveRecords } from './saveRecords';
@@ -35,7 +36,7 @@ async function writePhotoFile({ files, imageProcessor }, { photoId, image, photo
     if (encodedImage) {
       files.deleteFile(encodedImage.uri);
     }
-    return { error: 'diskFull' };
+    return { error: isDiskFull(files) ? 'diskFull' : 'writeFailed' };
   }
 }
 

@@ -111,6 +111,12 @@ describe('addItemPhotos', () => {
     expect([getPhotos(), getFileUris()]).toEqual([[], []]);
   });
 
+  test('does not report a full disk when a write fails with free space', async () => {
+    const { files, addPhotos } = await setUpImport();
+    jest.spyOn(files, 'moveFile').mockRejectedValue(new Error('EIO'));
+    expect(await addPhotos()).toEqual({ addedCount: 0, error: 'writeFailed' });
+  });
+
   test('leaves no record and no file when the move fails', async () => {
     const { files, addPhotos, getPhotos, getFileUris } = await setUpImport();
     jest.spyOn(files, 'moveFile').mockRejectedValue(new Error('ENOSPC'));
