@@ -1,4 +1,4 @@
-import { GROUP_SEPARATOR } from '../constants/symbologies';
+import { GROUP_SEPARATOR, SYMBOLOGIES } from '../constants/symbologies';
 
 // Per symbology: expo-camera's name, ML Kit's integer (Android's scanFromURLAsync), Apple's names.
 const SCAN_TYPES = {
@@ -16,6 +16,8 @@ const SCAN_TYPES = {
 const GS1_IDENTIFIERS = { code128: ']C1', dataMatrix: ']d2' };
 const ISO_15434_HEADER = '[)>';
 const REPLACEMENT_CHARACTER = '\ufffd';
+// A control character other than whitespace and the separators of ISO 15434.
+const BINARY_DATA_PATTERN = /[^\P{Cc}\t\n\r\x04\x1c-\x1f]/u;
 
 function findSymbology(type, text) {
   const symbology = Object.keys(SCAN_TYPES).find((name) => SCAN_TYPES[name].includes(type));
@@ -56,9 +58,14 @@ export function hasLostBytes({ payload }) {
   return payload.includes(REPLACEMENT_CHARACTER);
 }
 
-/** iOS drops NUL from PDF417, and NUL occurs in payloads that have other control characters. */
+/** Whether the redrawn symbol may hold other bytes than the printed one. */
 export function isPossiblyIncomplete({ symbology, payload }) {
-  return symbology === 'pdf417' && /\p{Cc}/u.test(payload);
+  // iOS drops NUL from PDF417, and NUL occurs in payloads that have other control characters.
+  if (symbology === 'pdf417') {
+    return /\p{Cc}/u.test(payload);
+  }
+  // Scanners report text, and a 2D symbol is redrawn as UTF-8, which changes bytes above 127.
+  return !SYMBOLOGIES[symbology].isLinear && BINARY_DATA_PATTERN.test(payload);
 }
 
 /** The distinct codes among the scan `events` of one image, without those that lost bytes. */

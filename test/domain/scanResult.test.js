@@ -81,6 +81,11 @@ test.each([
   ['pdf417', `A${GS}B`, true],
   ['pdf417', 'AB', false],
   ['qr', `A${GS}B`, false],
+  ['qr', 'Größe\t42\r\n', false],
+  ['dataMatrix', `[)>\u001e06${GS}1Z999\u001c0\u001e\u0004`, false],
+  ['dataMatrix', 'DEA\u0005\u0012ÿ', true],
+  ['aztec', '#UT01x\u009cí', true],
+  ['code128', 'A\u0005B', false],
 ])('isPossiblyIncomplete of %s %j is %p', (symbology, payload, expected) => {
   expect(isPossiblyIncomplete({ symbology, payload })).toBe(expected);
 });
