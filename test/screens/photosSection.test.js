@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeCloudDrive } from '../../dev/fakes/fakeCloudDrive';
 import { createFakeFiles } from '../../dev/fakes/fakeFiles';
 import { buildItemPhoto } from '../support/recordBuilders';
-import { advanceTime } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 import {
   buildReturnPhotos,
   chooseFromLibrary,
@@ -41,6 +41,16 @@ test('a camera photo is still there after a restart', async () => {
   await app.restart();
   await openReturn(returnItem.title);
   expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['toSend', /^Photograph the item before it leaves/],
+  ['sent', /^Keep your drop-off receipt/],
+  ['refunded', /^Keep your drop-off receipt/],
+])('the hint of an empty section fits the status %s', async (status, expectedHint) => {
+  await renderApp({ returnItems: [{ ...returnItem, status }] });
+  await openReturn(returnItem.title);
+  expect(screen.getByText(expectedHint)).toBeOnTheScreen();
 });
 
 test('the library picker is limited to the remaining count', async () => {

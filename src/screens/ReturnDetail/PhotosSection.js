@@ -1,20 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { ActionSheet } from '../../components/ActionSheet';
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SectionHeader } from '../../components/SectionHeader';
 import { MAX_PHOTOS_PER_RETURN } from '../../constants/limits';
 import { formatQuantity } from '../../domain/textRules';
+import { useReturnItem } from '../../hooks/useReturnItem';
 import { selectItemPhotos } from '../../store/photoSelectors';
 import { PhotoGrid } from './PhotoGrid';
 import { useAddPhotos } from './useAddPhotos';
 
-function getCaption(photos) {
+function getCaption(photos, status) {
   if (photos.length === 0) {
-    return 'Photograph the item before it leaves, in case its condition is questioned.';
+    return status === 'toSend'
+      ? 'Photograph the item before it leaves, in case its condition is questioned.'
+      : 'Keep your drop-off receipt or any other proof here.';
   }
   const failedCount = photos.filter((photo) => photo.uploadState === 'failed').length;
   return failedCount > 0
@@ -24,11 +27,12 @@ function getCaption(photos) {
 
 export function PhotosSection({ returnId }) {
   const navigation = useNavigation();
-  const photos = useSelector((state) => selectItemPhotos(state, returnId), shallowEqual);
+  const photos = useSelector((state) => selectItemPhotos(state, returnId));
+  const status = useReturnItem(returnId)?.status;
   const { addPhotos, progress, remainingCount, showLimitMessage } = useAddPhotos(returnId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isAdding = progress !== null;
-  const caption = getCaption(photos);
+  const caption = getCaption(photos, status);
 
   const startAdding = () => (remainingCount > 0 ? setIsSheetOpen(true) : showLimitMessage());
 
