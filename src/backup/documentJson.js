@@ -1,8 +1,10 @@
 // The backup document is one JSON object with each record on a line of its own. A JSON string
 // holds no raw line break, so both directions can work record by record, without one long call.
 import { RECORD_KINDS } from '../constants/records';
+import { splitIntoBatches } from '../store/timeSlicing';
 import { BackupError } from './BackupError';
 
+const WRITE_BATCH_SIZE = 50;
 /** For progress and the free space check, before the real size is known. */
 export const TYPICAL_RECORD_BYTE_COUNT = 600;
 
@@ -11,11 +13,12 @@ export async function writeDocument({ header, recordsByKind, serializeRecord, wr
   writeText(JSON.stringify(header, null, 2).replace(/\n}$/, ''));
   for (const kind of RECORD_KINDS) {
     writeText(`,\n  "${kind}": [`);
-    const writeRecords = (records, batchIndex) => {
+    const batches = splitIntoBatches(recordsByKind[kind], WRITE_BATCH_SIZE);
+    for (const [batchIndex, records] of batches.entries()) {
       const lines = records.map((record) => serializeRecord(kind, record));
       writeText(`${batchIndex === 0 ? '' : ','}\n${lines.join(',\n')}`);
-    };
-    await task.forEachBatch(recordsByKind[kind], writeRecords, TYPICAL_RECORD_BYTE_COUNT);
+      await task.advance(records.length * TYPICAL_RECORD_BYTE_COUNT);
+    }
     writeText('\n  ]');
   }
   writeText('\n}\n');

@@ -1,10 +1,7 @@
-import { splitIntoBatches } from '../store/timeSlicing';
+import { createTimeSlice } from '../store/timeSlicing';
 import { BackupError } from './BackupError';
 
-// A time slice ends after the step that passes this, which leaves half a frame for that step.
-const TIME_SLICE_MS = 6;
 const PROGRESS_INTERVAL_MS = 100;
-const BATCH_SIZE = 50;
 
 /**
  * Paces one long operation: it yields the JavaScript thread, reports progress and ends the
@@ -16,7 +13,7 @@ export function createTask({ signal = new AbortController().signal, onProgress }
   let completedAmount;
   let reportedPercent;
   let reportedAtMs = performance.now();
-  let sliceStartMs = performance.now();
+  const slice = createTimeSlice();
 
   function assertNotAborted() {
     if (signal.aborted) {
@@ -47,9 +44,8 @@ export function createTask({ signal = new AbortController().signal, onProgress }
   /** Call after each step of a few milliseconds, with the amount that the step completed. */
   async function advance(amount = 0) {
     addProgress(amount);
-    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceStartMs = performance.now();
+    if (slice.hasElapsed()) {
+      await slice.yieldThread();
     }
     assertNotAborted();
   }
@@ -69,13 +65,5 @@ export function createTask({ signal = new AbortController().signal, onProgress }
     return result;
   }
 
-  /** Each element counts as `amountPerElement` of the phase's total. */
-  async function forEachBatch(elements, processBatch, amountPerElement) {
-    for (const [batchIndex, batch] of splitIntoBatches(elements, BATCH_SIZE).entries()) {
-      processBatch(batch, batchIndex);
-      await advance(batch.length * amountPerElement);
-    }
-  }
-
-  return { startPhase, addProgress, advance, waitFor, forEachBatch };
+  return { startPhase, addProgress, advance, waitFor };
 }
