@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -32,6 +32,8 @@ function ZoomViewport({ photo, uri, label, onZoomChange, onError }) {
     { viewport, contentSize },
     onZoomChange,
   );
+  // An image that is removed while zoomed must not keep its pager locked.
+  useEffect(() => () => onZoomChange?.(false), [onZoomChange]);
 
   function handleLayout({ nativeEvent: { layout } }) {
     if (layout.width !== viewport.width || layout.height !== viewport.height) {

@@ -79,6 +79,23 @@ test('a swipe shows the next code', async ({ page }) => {
   await expectScreenToDecode(page, { symbology: 'qr', payload: 'RMA-2' });
 });
 
+test('a pinch zooms an image code and does not change the page', async ({ page }) => {
+  await openDetail(page, [{}]);
+  await importEmailScreenshot(page, []);
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Code image, /);
+  const image = page.getByRole('img', { name: /original image$/ }).locator('img');
+  const fittedWidth = (await image.boundingBox()).width;
+  const createPoint = (x) => ({ x, y: 400 });
+  await dragFingers(page, [
+    [createPoint(165), createPoint(45)],
+    [createPoint(225), createPoint(345)],
+  ]);
+  await expect.poll(async () => (await image.boundingBox()).width).toBeGreaterThan(2 * fittedWidth);
+  await dragFingers(page, [[createPoint(40), createPoint(350)]]);
+  await expect(page.getByRole('heading', { name: '2 of 2' })).toBeVisible();
+});
+
 test('the opened code stays on screen when the device rotates', async ({ page }) => {
   await openDetail(page, buildCodeOverrides(3));
   await showCode(page, /^Parcel 2, /);

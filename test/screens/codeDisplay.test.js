@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import bwip from 'bwip-js/browser';
 import { StatusBar } from 'expo-status-bar';
+import { I18nManager } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SHORT_PAYLOAD_IDLE_MS } from '../../src/store/idleEncoder';
 import { decodeShownSymbol, renderReturnWithCodes, waitForEncoding } from '../support/codeActions';
 import { buildCodeOverrides, buildReturnWithCodes } from '../support/codeFixtures';
@@ -11,6 +14,17 @@ async function openDisplay(codes = [{}], options = {}) {
   const app = await renderReturnWithCodes(codes, options);
   await pressButton('Show code');
   return app;
+}
+
+async function swipePage(codeId, translationX) {
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId(`page ${codeId}`), [
+      { state: State.ACTIVE, translationX: 0 },
+      { state: State.ACTIVE, translationX },
+      { state: State.END, translationX, velocityX: 0 },
+    ]);
+  });
+  await waitForEncoding();
 }
 
 function getSymbolSize(name) {
@@ -58,10 +72,14 @@ test('a row of the Codes section opens its own code', async () => {
   expect((await decodeShownSymbol('QR barcode', 'qr')).payload).toBe('RMA-2');
 });
 
-test('a swipe moves to the next code', async () => {
-  await openDisplay(buildCodeOverrides(2));
-  const nativeEvent = { contentOffset: { x: 390 }, layoutMeasurement: { width: 390 } };
-  await act(async () => fireEvent.scroll(screen.getByTestId('code-pager'), { nativeEvent }));
+test.each([
+  ['left-to-right', false, -300],
+  ['right-to-left', true, 300],
+])('a swipe moves to the next code in a %s layout', async (_direction, isRTL, translationX) => {
+  const layoutDirection = jest.replaceProperty(I18nManager, 'isRTL', isRTL);
+  const { returnCodes } = await openDisplay(buildCodeOverrides(2));
+  await swipePage(returnCodes[0].id, translationX);
+  layoutDirection.restore();
   expect((await decodeShownSymbol('QR barcode', 'qr')).payload).toBe('RMA-2');
 });
 
@@ -107,6 +125,28 @@ test('a stored code that cannot be encoded shows the cause and its text', async 
   await openDisplay([{ symbology: 'ean13', payload: '4006381333932' }]);
   expect(screen.getByText(/^Invalid check digit/)).toBeOnTheScreen();
   expect(screen.getByText('4006381333932')).toBeOnTheScreen();
+});
+
+test('a code with less than a pixel per module shows a warning instead of a symbol', async () => {
+  await openDisplay([{ symbology: 'code128', payload: 'RETURN-'.repeat(40) }]);
+  await waitForEncoding();
+  expect(screen.getByText(/^This code is too long to scan/)).toBeOnTheScreen();
+  expect(screen.queryByRole('img', { name: 'Code 128 barcode' })).toBeNull();
+});
+
+test('an earlier snackbar does not cover the code', async () => {
+  await renderReturnWithCodes([{}]);
+  await pressButton('Mark as Sent');
+  await pressButton('Show code');
+  expect(screen.queryByText('Blue jacket marked Sent')).toBeNull();
+});
+
+test('opening Return Detail encodes nothing before its first frames', async () => {
+  const encodeSpy = spyOnEncoder();
+  await renderApp(buildReturnWithCodes([{}]));
+  await openReturn('Blue jacket');
+  expect(screen.getByRole('button', { name: /^Drop-off, / })).toBeOnTheScreen();
+  expect(encodeSpy).not.toHaveBeenCalled();
 });
 
 test('launch encodes nothing', async () => {

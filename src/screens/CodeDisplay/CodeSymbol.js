@@ -37,18 +37,18 @@ export function CodeSymbol({ code, encoding, bounds, isRotated }) {
     return <Warning message={`${error}. Ask the staff to type the text below.`} />;
   }
   const { isSharp } = fitSymbol(isRotated ? rotateSize(symbol) : symbol, bounds, PixelRatio.get());
+  if (!isSharp) {
+    return (
+      <Warning message="This code is too long to scan at this size. Use the printed label or the text below." />
+    );
+  }
   return (
-    <>
-      {!isSharp && (
-        <Warning message="This code is too long to scan at this size. Use the printed label or the text below." />
-      )}
-      <BarcodeSymbol
-        symbol={symbol}
-        bounds={bounds}
-        isRotated={isRotated}
-        label={`${SYMBOLOGIES[code.symbology].label} barcode`}
-      />
-    </>
+    <BarcodeSymbol
+      symbol={symbol}
+      bounds={bounds}
+      isRotated={isRotated}
+      label={`${SYMBOLOGIES[code.symbology].label} barcode`}
+    />
   );
 }
 

@@ -2,40 +2,23 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { ContentColumn } from '../../components/ContentColumn';
-import { IconButton } from '../../components/IconButton';
+import { PageButtons } from '../../components/PageButtons';
 import { STATUSES } from '../../constants/statuses';
 import { useTheme } from '../../context/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useStatusActions } from '../../hooks/useStatusActions';
 
-/** The buttons give screen readers and switch controls what the swipe gives a finger. */
-function PageControl({ pageCount, currentIndex, onSelectIndex }) {
+function PageDots({ pageCount, currentIndex }) {
   const { colors } = useTheme();
-  return (
-    <View style={styles.pageControl}>
-      <IconButton
-        icon="chevron-left"
-        label="Previous code"
-        isDisabled={currentIndex === 0}
-        onPress={() => onSelectIndex(currentIndex - 1)}
-      />
-      {Array.from({ length: pageCount }, (_, index) => (
-        <View
-          key={index}
-          style={[
-            styles.dot,
-            { backgroundColor: index === currentIndex ? colors.text : colors.border },
-          ]}
-        />
-      ))}
-      <IconButton
-        icon="chevron-right"
-        label="Next code"
-        isDisabled={currentIndex === pageCount - 1}
-        onPress={() => onSelectIndex(currentIndex + 1)}
-      />
-    </View>
-  );
+  return Array.from({ length: pageCount }, (_, index) => (
+    <View
+      key={index}
+      style={[
+        styles.dot,
+        { backgroundColor: index === currentIndex ? colors.text : colors.border },
+      ]}
+    />
+  ));
 }
 
 export function DisplayFooter({ returnItem, ...pageProps }) {
@@ -44,7 +27,11 @@ export function DisplayFooter({ returnItem, ...pageProps }) {
   const { label, icon } = STATUSES[returnItem.status];
   return (
     <ContentColumn style={{ paddingTop: 4, paddingBottom: bottomInset + 10 }}>
-      {pageProps.pageCount > 1 && <PageControl {...pageProps} />}
+      {pageProps.pageCount > 1 && (
+        <PageButtons noun="code" {...pageProps}>
+          <PageDots {...pageProps} />
+        </PageButtons>
+      )}
       {returnItem.status === 'toSend' ? (
         <Button
           variant="secondary"
@@ -64,7 +51,6 @@ export function DisplayFooter({ returnItem, ...pageProps }) {
 }
 
 const styles = StyleSheet.create({
-  pageControl: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5 },
   dot: { width: 8, height: 8, borderRadius: 4 },
   // As high as the button that it replaces, so that the code does not move under a scanner.
   status: { alignItems: 'center', justifyContent: 'center', minHeight: 50 },

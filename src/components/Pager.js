@@ -3,25 +3,28 @@ import { I18nManager, StyleSheet, useWindowDimensions, View } from 'react-native
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { ZoomableImage } from '../../components/ZoomableImage';
-import { TRANSITION_MS } from '../../constants/theme';
+import { TRANSITION_MS } from '../constants/theme';
 
 const PAGE_GAP = 24;
 const MIN_DRAG_DISTANCE = 12;
+// A drag that first moves this far vertically belongs to the page's own scroll view.
+const MAX_VERTICAL_DISTANCE = 24;
 // A released drag counts as far as its velocity would carry it in this time.
 const FLING_SECONDS = 0.2;
 const PAGE_TIMING = { duration: TRANSITION_MS };
 
-function Page({ photo, pageIndex, pageCount, isCurrent, position, onSelectIndex }) {
+function Page({ record, pageIndex, pageCount, isCurrent, position, onSelectIndex, renderPage }) {
   const [isZoomed, setIsZoomed] = useState(false);
   const pageOffset = (useWindowDimensions().width + PAGE_GAP) * (I18nManager.isRTL ? -1 : 1);
   const minIndex = Math.max(0, pageIndex - 1);
   const maxIndex = Math.min(pageCount - 1, pageIndex + 1);
 
   const swipe = Gesture.Pan()
-    .enabled(isCurrent && !isZoomed)
+    .withTestId(`page ${record.id}`)
+    .enabled(isCurrent && !isZoomed && pageCount > 1)
     .maxPointers(1)
     .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+    .failOffsetY([-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE])
     .onChange(({ changeX }) => {
       const isPastEnd = position.get() < minIndex || position.get() > maxIndex;
       position.set(position.get() - changeX / pageOffset / (isPastEnd ? 3 : 1));
@@ -41,36 +44,37 @@ function Page({ photo, pageIndex, pageCount, isCurrent, position, onSelectIndex 
     <GestureDetector gesture={swipe}>
       <View aria-hidden={!isCurrent} style={[StyleSheet.absoluteFill, !isCurrent && styles.inert]}>
         <Animated.View style={[styles.page, animatedStyle]}>
-          <ZoomableImage
-            photo={photo}
-            label={`Photo ${pageIndex + 1} of ${pageCount}`}
-            onZoomChange={setIsZoomed}
-          />
+          {renderPage(record, { pageIndex, isCurrent, onZoomChange: setIsZoomed })}
         </Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
-/** Mounts only the current photo and its neighbors, because each is decoded at full size. */
-export function PhotoPager({ photos, currentIndex, onSelectIndex }) {
-  // In pages: 1.5 is halfway between the second and the third photo.
+/**
+ * One full-width page per record, of which only the current one and its neighbors are mounted.
+ * `renderPage` receives `(record, { pageIndex, isCurrent, onZoomChange })`. A page cannot be
+ * swiped while it reports that it is zoomed.
+ */
+export function Pager({ records, currentIndex, onSelectIndex, renderPage, onLayout }) {
+  // In pages: 1.5 is halfway between the second and the third page.
   const position = useSharedValue(currentIndex);
   useEffect(() => position.set(withTiming(currentIndex, PAGE_TIMING)), [currentIndex, position]);
 
   return (
-    <View style={styles.pager}>
-      {photos.map(
-        (photo, pageIndex) =>
+    <View style={styles.pager} onLayout={onLayout}>
+      {records.map(
+        (record, pageIndex) =>
           Math.abs(pageIndex - currentIndex) <= 1 && (
             <Page
-              key={photo.id}
-              photo={photo}
+              key={record.id}
+              record={record}
               pageIndex={pageIndex}
-              pageCount={photos.length}
+              pageCount={records.length}
               isCurrent={pageIndex === currentIndex}
               position={position}
               onSelectIndex={onSelectIndex}
+              renderPage={renderPage}
             />
           ),
       )}
