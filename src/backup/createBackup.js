@@ -3,6 +3,7 @@ import { toCalendarDate } from '../domain/calendarDates';
 import { isLiveRecord } from '../domain/records';
 import { isValidRecord } from '../domain/recordSchemas';
 import { omitDeviceOnlyFields } from '../domain/recordVersions';
+import { getTemporaryUri } from '../store/temporaryFiles';
 import { forEachInSlices } from '../store/timeSlicing';
 import { assertFreeSpace, assertWithinLimit, BackupError } from './BackupError';
 import {
@@ -14,7 +15,7 @@ import {
 } from './backupFormat';
 import { TYPICAL_RECORD_BYTE_COUNT, writeDocument } from './documentJson';
 import { getImageByteCount, getPhotoUri, hasMatchingImage } from './photoFiles';
-import { getTemporaryUri, writeTemporaryFile } from './temporaryFiles';
+import { writeTemporaryFile } from './writeTemporaryFile';
 import { createZipWriter } from './zipWriter';
 
 const CHUNK_BYTE_COUNT = 32 * 1024;
@@ -98,7 +99,7 @@ async function writeArchive({ writer, recordsByKind, photos, createdAt, files, t
 }
 
 /**
- * Writes every record of `state` and every image to a temporary zip file, which the caller deletes.
+ * Writes every record of `state` and every image to a temporary zip file.
  * `omittedPhotos` are those whose image is not on this device, even after `requestPhotoDownload`.
  */
 export async function createBackup(state, { files, clock, requestPhotoDownload }, task) {
@@ -118,10 +119,12 @@ export async function createBackup(state, { files, clock, requestPhotoDownload }
 
   const recordCount = RECORD_KINDS.reduce((sum, kind) => sum + recordsByKind[kind].length, 0);
   const estimatedByteCount = imageByteCount + recordCount * TYPICAL_RECORD_BYTE_COUNT;
-  assertFreeSpace(files, estimatedByteCount);
-  task.startPhase('writing', estimatedByteCount);
   const fileName = `Boxback-backup-${toCalendarDate(createdAt)}.zip`;
   const uri = getTemporaryUri(files, fileName);
+  // An earlier backup of the same day must not count against the free space.
+  await files.deleteLargeFile(uri);
+  assertFreeSpace(files, estimatedByteCount);
+  task.startPhase('writing', estimatedByteCount);
   const { byteCount, omittedPhotos } = await writeTemporaryFile(files, uri, (writer) =>
     writeArchive({ writer, recordsByKind, photos, createdAt, files, task }),
   );

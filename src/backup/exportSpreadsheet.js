@@ -1,6 +1,10 @@
 import { toCalendarDate } from '../domain/calendarDates';
 import { buildReturnsCsv } from '../domain/returnsCsv';
-import { getTemporaryUri, writeTemporaryFile } from './temporaryFiles';
+import { getTemporaryUri } from '../store/temporaryFiles';
+import { splitIntoBatches } from '../store/timeSlicing';
+import { writeTemporaryFile } from './writeTemporaryFile';
+
+const ROW_BATCH_SIZE = 200;
 
 /** A typed array sorts natively. A comparator function takes more than a frame at 5,000 returns. */
 async function sortByCreation(returnItems, task) {
@@ -26,12 +30,12 @@ export async function exportSpreadsheet(returnItems, { files, clock, locale }, t
   task.startPhase('exporting', returnItems.length);
   const sortedItems = await sortByCreation(returnItems, task);
   await task.advance();
-  await writeTemporaryFile(files, uri, (writer) => {
-    function writeRows(batch, batchIndex) {
+  await writeTemporaryFile(files, uri, async (writer) => {
+    for (const [batchIndex, batch] of splitIntoBatches(sortedItems, ROW_BATCH_SIZE).entries()) {
       const text = buildReturnsCsv(batch, { hasDecimalComma, hasHeader: batchIndex === 0 });
       writer.writeBytes(textEncoder.encode(text));
+      await task.advance(batch.length);
     }
-    return task.forEachBatch(sortedItems, writeRows, 1);
   });
   return uri;
 }

@@ -1,6 +1,7 @@
 import { FORMAT_VERSION, RECORD_KINDS } from '../constants/records';
 import { isLiveRecord } from '../domain/records';
 import { isValidRecord } from '../domain/recordSchemas';
+import { getTemporaryUri } from '../store/temporaryFiles';
 import { forEachInSlices } from '../store/timeSlicing';
 import { assertFreeSpace, assertWithinLimit, BackupError, toBackupError } from './BackupError';
 import {
@@ -13,7 +14,7 @@ import {
 } from './backupFormat';
 import { createDocumentParser } from './documentJson';
 import { getImageByteCount, hasMatchingImage } from './photoFiles';
-import { getTemporaryUri, writeTemporaryFile } from './temporaryFiles';
+import { writeTemporaryFile } from './writeTemporaryFile';
 import { readZipEntries } from './zipDirectory';
 import { readZipEntry, readZipEntryWithCrc } from './zipReader';
 

@@ -1,7 +1,6 @@
 import { updateSettings } from '../store/settings';
 import { selectLastSyncAt } from '../store/syncStatusSlice';
 import { createCloudStore } from './cloud/cloudStore';
-import { deleteTemporaryFiles } from './cloud/temporaryFiles';
 import { createPhotoDownloader } from './photoDownloader';
 import { createPhotoUploader } from './photoUploader';
 import { createRecordPusher } from './recordPusher';
@@ -29,12 +28,6 @@ export function createSyncController({ store, services }) {
     onBackground: storeLastSyncTime,
   });
 
-  /** Call once the store has loaded. */
-  function start() {
-    deleteTemporaryFiles(services);
-    scheduler.start();
-  }
-
   /** Compares every record and retries failed photos. Never rejects. */
   function syncNow() {
     recordPusher.cancelRetryDelays();
@@ -60,7 +53,8 @@ export function createSyncController({ store, services }) {
   }
 
   return {
-    start,
+    /** Call once the store has loaded. */
+    start: scheduler.start,
     stop: scheduler.stop,
     syncNow,
     confirmIdentity,

@@ -13,7 +13,7 @@ import { buildReturnItem } from '../support/recordBuilders';
 import { advanceTime, renderApp } from '../support/renderApp';
 import { getRow, openSettings, pressButton, toggleSwitch } from '../support/userActions';
 
-const BACKUP_URI = 'file:///cache/backup/Boxback-backup-2027-01-10.zip';
+const BACKUP_URI = 'file:///cache/temporary/Boxback-backup-2027-01-10.zip';
 
 const jacket = buildReturnWithChildren();
 const [returnItem] = jacket.returnItems;
@@ -55,7 +55,7 @@ async function uploadToCloud(cloud, data) {
 
 const getHeading = (name) => screen.getByRole('heading', { name });
 const listTemporaryFiles = ({ files }) =>
-  ['backup', 'Inbox'].flatMap((directory) => files.listFileNames(files.getCacheUri(directory)));
+  ['temporary', 'Inbox'].flatMap((directory) => files.listFileNames(files.getCacheUri(directory)));
 
 describe('backup', () => {
   test('is disabled without returns', async () => {
@@ -84,11 +84,19 @@ describe('backup', () => {
     expect(sharing.shareFile).toHaveBeenCalledTimes(1);
   });
 
-  test.each(['Done', 'Back'])('deletes its file on %s', async (buttonName) => {
-    const app = await openBackupScreen(jacket);
+  test.each(['Done', 'Back'])('keeps its file for the receiving app on %s', async (buttonName) => {
+    const { files } = await openBackupScreen(jacket);
     await pressButton('Create backup');
     await pressButton(buttonName);
-    expect(listTemporaryFiles(app)).toEqual([]);
+    expect(files.hasFile(BACKUP_URI)).toBe(true);
+  });
+
+  test('deletes its file at the next launch', async () => {
+    const { files, view } = await openBackupScreen(jacket);
+    await pressButton('Create backup');
+    view.unmount();
+    await renderApp({ services: { files } });
+    expect(files.hasFile(BACKUP_URI)).toBe(false);
   });
 
   test('fetches a photo that is only in the cloud', async () => {

@@ -6,7 +6,7 @@ import { buildReturnItem } from '../support/recordBuilders';
 import { renderApp } from '../support/renderApp';
 import { getDialog, openSettings, pressButton } from '../support/userActions';
 
-const CSV_URI = 'file:///cache/backup/Boxback-returns-2027-01-10.csv';
+const CSV_URI = 'file:///cache/temporary/Boxback-returns-2027-01-10.csv';
 const ROW_NAME = 'Export as a spreadsheet';
 
 async function openExportRow(options = { returnItems: [buildReturnItem()] }) {

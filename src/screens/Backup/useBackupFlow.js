@@ -13,7 +13,7 @@ import { useSyncController } from '../../context/SyncContext';
 import { useCancelableTask } from '../../hooks/useCancelableTask';
 
 /**
- * Runs a backup or a restore from the first tap to the deletion of its temporary files.
+ * Runs a backup or a restore from the first tap to the last step.
  * `step` is `{ name, ...props }` while the flow waits for the user, and otherwise null.
  */
 export function useBackupFlow() {
@@ -46,12 +46,9 @@ export function useBackupFlow() {
       { ...services, requestPhotoDownload },
       task,
     );
-    try {
-      const sharesAtOnce = backup.omittedPhotos.length === 0 && navigation.isFocused();
-      await waitForUser(task, { name: 'backupReady', backup, sharesAtOnce });
-    } finally {
-      await files.deleteLargeFile(backup.uri);
-    }
+    const sharesAtOnce = backup.omittedPhotos.length === 0 && navigation.isFocused();
+    // The file stays until the next launch: on Android, the receiving app can read it later.
+    await waitForUser(task, { name: 'backupReady', backup, sharesAtOnce });
   }
 
   async function runRestore(task) {

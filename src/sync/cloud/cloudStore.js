@@ -1,20 +1,22 @@
 import { SYNC_PROBLEMS } from '../../constants/sync';
 import { parseCloudAssetRef } from '../../domain/photoPaths';
 import { getRecordVersion, serializeRecord } from '../../domain/recordVersions';
+import { getTemporaryUri } from '../../store/temporaryFiles';
 import { createCloudView, verifyQueuedFiles } from './cloudView';
 import { createDocumentPuller } from './documentPuller';
 import { buildDocumentName, buildNonce, buildPhotoName } from './fileNames';
 import { createFileReader } from './fileReader';
 import { computeListingToken, parseListing } from './listing';
 import { deleteSupersededFiles } from './supersededFiles';
-import { createTemporaryUri } from './temporaryFiles';
 import { createTimedDrive } from './timedDrive';
 
 /** Stores records and photos as immutable files in `services.cloudDrive`. See docs/sync.md. */
 export function createCloudStore(services) {
   const { files, clock, ids } = services;
   const drive = createTimedDrive(services.cloudDrive);
-  const reader = createFileReader(drive, services);
+  // Each transfer has its own file, because a call that timed out may still use its URI.
+  const createTransferUri = () => getTemporaryUri(files, ids.createId());
+  const reader = createFileReader({ drive, files, clock, createTransferUri });
   const puller = createDocumentPuller(reader);
   // { driveListing, token, listing }, or null before the first listing of the current identity.
   let latest = null;
@@ -77,7 +79,7 @@ export function createCloudStore(services) {
   /** Creates one document for each `{ kind, record }`. Rejects at the first failure. */
   async function pushRecords(records) {
     for (const { kind, record } of records) {
-      const uri = createTemporaryUri(services);
+      const uri = createTransferUri();
       try {
         files.writeText(uri, serializeRecord(record));
         const name = buildDocumentName({

@@ -1,6 +1,5 @@
 import { isValidRecord } from '../../domain/recordSchemas';
 import { compareVersions, getRecordVersion } from '../../domain/recordVersions';
-import { createTemporaryUri } from './temporaryFiles';
 
 // A provider may serve a file before it has all of its content, so a bad file is read again.
 const BAD_FILE_RETRY_DELAY_MS = 5 * 60 * 1000;
@@ -22,8 +21,7 @@ function parseRecord(file, text) {
  * Reads and validates listed files, and remembers the results until the next launch.
  * A read resolves to `{ status: 'valid', content }`, `{ status: 'pending' }` or `{ status: 'bad' }`.
  */
-export function createFileReader(drive, services) {
-  const { files, clock } = services;
+export function createFileReader({ drive, files, clock, createTransferUri }) {
   const retryTimesByFileId = new Map();
   const verifiedFileIds = new Set();
 
@@ -45,7 +43,7 @@ export function createFileReader(drive, services) {
 
   /** The content is the record. */
   async function readDocument(file) {
-    const uri = createTemporaryUri(services);
+    const uri = createTransferUri();
     try {
       return await readFile(file, uri, async () => parseRecord(file, await files.readText(uri)));
     } finally {
@@ -55,7 +53,7 @@ export function createFileReader(drive, services) {
 
   /** The content is the URI of a temporary file, which the caller moves or deletes. */
   async function readPhoto(file) {
-    const uri = createTemporaryUri(services);
+    const uri = createTransferUri();
     let result;
     try {
       result = await readFile(file, uri, () => (files.getMd5(uri) === file.md5 ? uri : undefined));
