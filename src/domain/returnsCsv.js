@@ -28,13 +28,15 @@ const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
 // Text that a spreadsheet changes on import: 00123, 12 or more digits, 12E3, 1.50, 3-4, 1/2/27.
 const NUMBER_PATTERN =
   /^\s*(?:0\d+|\d{12,}|[\d.]+e[+-]?\d+|\d+(?:[.,]\d+)+|\d{1,4}(?:[-/:]\d{1,4}){1,2})\s*$/i;
+// One test for each cell instead of two.
+const ESCAPE_PATTERN = new RegExp(`${FORMULA_PATTERN.source}|${NUMBER_PATTERN.source}`, 'i');
 
 /** A leading apostrophe makes a spreadsheet keep the cell as text. Null is an empty cell. */
 function formatTextCell(text) {
   if (!text) {
     return null;
   }
-  return FORMULA_PATTERN.test(text) || NUMBER_PATTERN.test(text) ? `'${text}` : text;
+  return ESCAPE_PATTERN.test(text) ? `'${text}` : text;
 }
 
 function formatAmountCell(amountMinor, fractionDigits, decimalSeparator) {
