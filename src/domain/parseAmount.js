@@ -4,31 +4,34 @@ import { getFractionDigits } from './moneyFormat';
 
 const MAX_TEXT_LENGTH = 40;
 const ARABIC_DECIMAL_SEPARATOR = '\u066b';
-// Arabic, Persian, Devanagari and full-width digits, and their zeros in descending order.
-const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\uff10-\uff19]/g;
-const ZERO_CODE_POINTS = [0xff10, 0x0966, 0x06f0, 0x0660];
+// The zeros of full-width, Burmese, Thai, Bengali, Devanagari, Persian and Arabic digits.
+const ZERO_CODE_POINTS = [0xff10, 0x1040, 0x0e50, 0x09e6, 0x0966, 0x06f0, 0x0660];
 const FULL_WIDTH_FORMS = /[\uff01-\uff5e\uffe0-\uffe6]/g;
 const INVISIBLE_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-// "59,-" and "20.–" mean a whole amount.
-const WHOLE_AMOUNT_DASH = /(\d)[.,][-\u2013\u2014]{1,2}$/;
+// "59,-", "20.–", "59:-" and "59/-" mean a whole amount.
+const WHOLE_AMOUNT_DASH = /(\d)[.,:/][-\u2013\u2014]{1,2}$/;
+// French price tags write 59,90 € as "59€90".
+const EURO_AS_SEPARATOR = /(\d)€(\d\d)$/;
 
 // Plain digits, groups of three, or Indian groups (1,23,456), with one kind of separator.
 const INTEGER_PATTERN =
   /^(\d*|[1-9]\d{0,2}([ '.,])\d{3}(\2\d{3})*|[1-9]\d?([ '.,])(\d{2}\4)+\d{3})$/;
 
-function convertDigit(digit) {
-  const codePoint = digit.codePointAt(0);
-  return codePoint - ZERO_CODE_POINTS.find((zeroCodePoint) => codePoint >= zeroCodePoint);
+/** Returns `character` itself unless it is one of the digits in ZERO_CODE_POINTS. */
+function convertDigit(character) {
+  const values = ZERO_CODE_POINTS.map((zeroCodePoint) => character.charCodeAt(0) - zeroCodePoint);
+  return values.find((value) => value >= 0 && value <= 9) ?? character;
 }
 
 function normalizeCharacters(text) {
   return text
     .replace(INVISIBLE_MARKS, '')
-    .replace(NON_ASCII_DIGITS, convertDigit)
+    .replace(/\p{Nd}/gu, convertDigit)
     .replace(FULL_WIDTH_FORMS, (character) => character.normalize('NFKC'))
     .replace(/[\u2018\u2019\u02bc\u066c]/g, "'")
     .replace(/\s+/g, ' ')
     .trim()
+    .replace(EURO_AS_SEPARATOR, '$1,$2€')
     .toLowerCase();
 }
 
