@@ -22,10 +22,10 @@ const compactReference = (text) => text.replace(REFERENCE_PUNCTUATION, '');
 
 /** Returns the fields that a search predicate reads, computed once per record version. */
 export function buildSearchFields({ title, seller, orderRef, trackingNumber }) {
-  const references = [orderRef, trackingNumber].map(compactReference).join('\n');
+  const references = [orderRef, trackingNumber].map(normalizeSearchText);
   return {
     nameText: normalizeSearchText(`${title}\n${seller}`),
-    referenceText: normalizeSearchText(references),
+    referenceText: references.map(compactReference).join('\n'),
   };
 }
 

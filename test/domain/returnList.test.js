@@ -117,6 +117,10 @@ describe('search', () => {
     expect(filterByQuery(entries, query)).toHaveLength(1);
   });
 
+  test('a reference with full-width punctuation matches its ASCII spelling', () => {
+    expect(filterByQuery(buildEntries([{ orderRef: '＃１２－３' }]), '12-3')).toHaveLength(1);
+  });
+
   test.each(['jacket', 'shirt jacket', 'secret', '00211z', '.*'])(
     '"%s" does not match',
     (query) => {
