@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -71,6 +72,12 @@ function useCloseOnBackButton(onClose) {
   }, [onClose]);
 }
 
+/** The sheet renders outside the navigator, so it would stay above the next screen. */
+function useCloseOnBlur(onClose) {
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+}
+
 /**
  * A bottom sheet that is open while it is mounted; `onClose` must unmount it. It fits and scrolls
  * its content, unless `isFullHeight` leaves the scrolling to a list inside it.
@@ -88,6 +95,7 @@ export function Sheet({
   const { width } = useWindowDimensions();
   useSheetRegistration();
   useCloseOnBackButton(onClose);
+  useCloseOnBlur(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
   const header = <SheetHeader title={title} accessory={accessory} onClose={onClose} />;
