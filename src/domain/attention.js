@@ -1,7 +1,7 @@
 // What needs the shopper's attention: a near deadline, a late refund or a short refund.
 import { DEADLINE_WARNING_DAYS, LATE_REFUND_DAYS } from '../constants/limits';
 import { countDaysBetween } from './calendarDates';
-import { findLatestStep } from './status';
+import { findLatestStep, isSettledStatus } from './status';
 
 /** The date of a Sent or At Seller return's latest step. Null for any other return. */
 export function getRefundWaitStartDate(returnItem) {
@@ -14,8 +14,7 @@ export function getRefundWaitStartDate(returnItem) {
 
 /** How much a settled return's actual refund is below the expected one. 0 when it is not. */
 export function getShortfallMinor({ status, expectedRefundMinor, actualRefundMinor }) {
-  const isSettled = status === 'refunded' || status === 'closed';
-  if (!isSettled || expectedRefundMinor === null || actualRefundMinor === null) {
+  if (!isSettledStatus(status) || expectedRefundMinor === null || actualRefundMinor === null) {
     return 0;
   }
   return Math.max(0, expectedRefundMinor - actualRefundMinor);

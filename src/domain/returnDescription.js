@@ -1,11 +1,10 @@
 import { STATUSES } from '../constants/statuses';
 import { getAttentionNotice } from './attention';
-import { findLatestStep, getRefundedAmountMinor } from './status';
+import { findLatestStep, getRefundedAmountMinor, isSettledStatus } from './status';
 
 /** The texts that summarize a return. `amount`, `step` and `notice` can be null. */
 export function describeReturn(returnItem, formatters) {
-  const isSettled = returnItem.status === 'refunded' || returnItem.status === 'closed';
-  const amountMinor = isSettled
+  const amountMinor = isSettledStatus(returnItem.status)
     ? getRefundedAmountMinor(returnItem)
     : returnItem.expectedRefundMinor;
   const latestStep = findLatestStep(returnItem);

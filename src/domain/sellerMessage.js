@@ -1,6 +1,6 @@
 import { STATUS_SEQUENCE } from '../constants/statuses';
 import { getShortfallMinor } from './attention';
-import { getReachedStatus } from './status';
+import { getReachedStatus, isSettledStatus } from './status';
 
 const STEP_LINES = [
   ['Item received', 'itemReceivedAt'],
@@ -24,7 +24,7 @@ function getRequest(returnItem) {
 
 function listAmountLines(returnItem) {
   const { status, expectedRefundMinor, actualRefundMinor } = returnItem;
-  if (status !== 'refunded' && status !== 'closed') {
+  if (!isSettledStatus(status)) {
     return [['Amount owed', expectedRefundMinor]];
   }
   return [

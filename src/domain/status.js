@@ -9,6 +9,8 @@ export function getPreviousStatus(status) {
   return status === 'closed' ? undefined : STATUS_SEQUENCE[STATUS_SEQUENCE.indexOf(status) - 1];
 }
 
+export const isSettledStatus = (status) => status === 'refunded' || status === 'closed';
+
 /** The step that the return has reached. For a closed return, the step at which it was closed. */
 export function getReachedStatus({ status, statusBeforeClose }) {
   return status === 'closed' ? (statusBeforeClose ?? 'toSend') : status;
@@ -67,7 +69,11 @@ export function getReopenChanges(returnItem) {
   return { status: getReachedStatus(returnItem), statusBeforeClose: null };
 }
 
-/** Returns the values that `changes` replaces in `returnItem`. */
-export function getUndoChanges(returnItem, changes) {
-  return Object.fromEntries(Object.keys(changes).map((field) => [field, returnItem[field]]));
+/** Returns the values that `changes` replaced, unless a later edit has changed those fields. */
+export function getUndoChanges(previousItem, changes, latestItem) {
+  const fields = Object.keys(changes);
+  if (fields.some((field) => latestItem[field] !== changes[field])) {
+    return null;
+  }
+  return Object.fromEntries(fields.map((field) => [field, previousItem[field]]));
 }

@@ -20,13 +20,21 @@ import { selectToday } from '../store/viewSlice';
 function createStatusActions({ store, navigation, dialogs, showSnackbar }) {
   const getReturnItem = (returnId) => selectReturnItem(store.getState(), returnId);
 
+  function undoChanges(previousItem, changes) {
+    const latestItem = getReturnItem(previousItem.id);
+    const previousValues = latestItem && getUndoChanges(previousItem, changes, latestItem);
+    if (previousValues) {
+      store.dispatch(updateReturnItem(previousItem.id, previousValues));
+    } else {
+      showSnackbar(`Can’t undo: ${previousItem.title} has changed since`);
+    }
+  }
+
   function applyChanges(returnItem, changes, { verb, extraActions = [] }) {
     store.dispatch(updateReturnItem(returnItem.id, changes));
-    const undoChanges = () =>
-      store.dispatch(updateReturnItem(returnItem.id, getUndoChanges(returnItem, changes)));
     showSnackbar(`${returnItem.title} ${verb} ${STATUSES[changes.status].label}`, [
       ...extraActions,
-      { label: 'Undo', onPress: undoChanges },
+      { label: 'Undo', onPress: () => undoChanges(returnItem, changes) },
     ]);
   }
 

@@ -24,6 +24,9 @@ const SCREEN_OPTIONS = {
   fullScreenGestureEnabled: false,
 };
 
+// A snackbar can open one return's form above another's, which must not reuse that route.
+const getReturnId = ({ params }) => params.returnId;
+
 function useNavigationTheme() {
   const { colors, isDark } = useTheme();
   return useMemo(() => {
@@ -41,7 +44,7 @@ export function RootNavigator() {
         <SheetHost>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="EditReturn" component={EditReturnScreen} />
+            <Stack.Screen name="EditReturn" component={EditReturnScreen} getId={getReturnId} />
             <Stack.Screen name="ScanCode" component={ScanCodeScreen} />
             <Stack.Screen name="CreateCode" component={CreateCodeScreen} />
             <Stack.Screen name="CodeDisplay" component={CodeDisplayScreen} />
