@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
+import { useExclusiveTask } from './useExclusiveTask';
 
 /**
  * Asks before any way of leaving the screen while `hasChanges` is true.
@@ -10,8 +11,9 @@ export function useDiscardPrompt(hasChanges) {
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const isSavedRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
-  usePreventRemove(hasChanges, async ({ data }) => {
+  async function confirmLeaving(action) {
     const canLeave =
       isSavedRef.current ||
       (await dialogs.confirm({
@@ -22,9 +24,11 @@ export function useDiscardPrompt(hasChanges) {
         isDestructive: true,
       }));
     if (canLeave) {
-      navigation.dispatch(data.action);
+      navigation.dispatch(action);
     }
-  });
+  }
+
+  usePreventRemove(hasChanges, ({ data }) => runExclusively(() => confirmLeaving(data.action)));
 
   return function saveAndLeave(save) {
     if (!isSavedRef.current) {

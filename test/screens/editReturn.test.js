@@ -172,6 +172,15 @@ describe('saving and leaving', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Red jacket');
   });
 
+  test('a double tap on Cancel asks once', async () => {
+    const { services } = await openJacketForm();
+    const confirm = jest.spyOn(services.dialogs, 'confirm');
+    await typeText('Title', 'Red jacket');
+    await pressButton('Cancel');
+    await pressButton('Cancel');
+    expect(confirm).toHaveBeenCalledTimes(1);
+  });
+
   test('"Discard" leaves without saving', async () => {
     await openJacketForm();
     await typeText('Title', 'Red jacket');
