@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, I18nManager } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as returnDescription from '../../src/domain/returnDescription';
 import { buildReturnItem } from '../support/recordBuilders';
 import { advanceTime, renderApp } from '../support/renderApp';
@@ -182,6 +184,26 @@ describe('swipes', () => {
     await swipeRow(lamp.id, -180);
     await typeText('Search returns', 'jacket');
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+
+  test('a row that is recycled during a swipe does not advance its new return', async () => {
+    const app = await renderApp({ returnItems: [jacket, lamp] });
+    const getHandlers = ({ id }) => getByGestureTestId(`swipe ${id}`).handlers;
+    await typeText('Search returns', 'lamp');
+    await act(async () => getHandlers(lamp).onStart());
+    await typeText('Search returns', 'jacket');
+    await act(async () => {
+      getHandlers(jacket).onUpdate({ translationX: 150 });
+      getHandlers(jacket).onEnd({ velocityX: 0 }, true);
+    });
+    await advanceTime();
+    expect(app.readStoredRecords('returnItems')).toEqual([jacket, lamp]);
+  });
+
+  test('a swipe that the system cancels changes nothing', async () => {
+    const app = await renderApp({ returnItems: [jacket] });
+    await swipeRow(jacket.id, 150, State.CANCELLED);
+    expect(app.readStoredRecords('returnItems')).toEqual([jacket]);
   });
 });
 

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildReturnItem } from '../support/recordBuilders';
 import { renderApp, resizeWindow } from '../support/renderApp';
-import { answerDialog, getRow, openReturn, pressButton, typeText } from '../support/userActions';
+import {
+  answerDialog,
+  getRow,
+  openReturn,
+  pressButton,
+  swipeRow,
+  typeText,
+} from '../support/userActions';
 
 const returnItems = [buildReturnItem(), buildReturnItem({ title: 'Desk lamp' })];
 
@@ -57,6 +64,15 @@ test('deleting the selected return clears the selection', async () => {
   await renderAtWidth(1024);
   await openReturn('Desk lamp');
   await pressButton('More actions');
+  await pressButton('Delete');
+  await answerDialog('Delete');
+  expect(screen.getByText('No return selected')).toBeOnTheScreen();
+});
+
+test('deleting the selected return from its row clears the selection', async () => {
+  await renderAtWidth(1024);
+  await openReturn('Desk lamp');
+  await swipeRow(returnItems[1].id, -180);
   await pressButton('Delete');
   await answerDialog('Delete');
   expect(screen.getByText('No return selected')).toBeOnTheScreen();

@@ -56,14 +56,14 @@ export async function setAppState(services, state) {
   await advanceTime();
 }
 
-/** Drags a row horizontally by `translationX` points and releases it. */
-export async function swipeRow(returnId, translationX) {
+/** Drags a row horizontally by `translationX` points and ends the gesture in `endState`. */
+export async function swipeRow(returnId, translationX, endState = State.END) {
   await act(async () => {
     fireGestureHandler(getByGestureTestId(`swipe ${returnId}`), [
       { state: State.BEGAN, translationX: 0 },
       { state: State.ACTIVE, translationX: 0 },
       { state: State.ACTIVE, translationX },
-      { state: State.END, translationX, velocityX: 0 },
+      { state: endState, translationX, velocityX: 0 },
     ]);
   });
   await advanceTime(300);

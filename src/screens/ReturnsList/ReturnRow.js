@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { STATUSES } from '../../constants/statuses';
 import { getNextStatus, getPreviousStatus } from '../../domain/status';
-import { openReturnDetail } from '../../hooks/returnNavigation';
+import { openReturnDetail, openReturnsList } from '../../hooks/returnNavigation';
 import { useStatusActions } from '../../hooks/useStatusActions';
 import { selectHasCodes } from '../../store/recordSelectors';
 import { ReturnCard } from './ReturnCard';
@@ -20,6 +21,18 @@ export const ReturnRow = memo(function ReturnRowContent({
   const { advanceReturn, stepBackReturn, deleteReturn } = useStatusActions();
   const hasCodes = useSelector((state) => selectHasCodes(state, id));
   const nextStatus = getNextStatus(status);
+
+  function openDetail() {
+    // On a tablet the search field stays on screen, and its keyboard would cover the detail.
+    Keyboard.dismiss();
+    openReturnDetail(navigation, id);
+  }
+
+  async function deleteAndDeselect() {
+    if ((await deleteReturn(id)) && isSelected) {
+      openReturnsList(navigation);
+    }
+  }
 
   const advanceAction = nextStatus && {
     name: 'advance',
@@ -42,7 +55,7 @@ export const ReturnRow = memo(function ReturnRowContent({
       label: 'Delete',
       icon: 'trash-can-outline',
       tone: 'danger',
-      run: () => deleteReturn(id),
+      run: deleteAndDeselect,
     },
   ].filter(Boolean);
 
@@ -57,7 +70,7 @@ export const ReturnRow = memo(function ReturnRowContent({
         returnItem={returnItem}
         isSelected={isSelected}
         actions={[advanceAction, ...trailingActions].filter(Boolean)}
-        onPress={() => openReturnDetail(navigation, id)}
+        onPress={openDetail}
         onShowCode={hasCodes ? () => navigation.navigate('CodeDisplay', { returnId: id }) : null}
       />
     </SwipeableRow>

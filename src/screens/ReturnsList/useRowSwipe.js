@@ -19,6 +19,7 @@ export function useRowSwipe({ rowKey, leadingWidth, trailingWidth, openRowTracke
   const direction = I18nManager.isRTL ? -1 : 1;
   const offset = useSharedValue(0);
   const startOffset = useSharedValue(0);
+  const startRowKey = useSharedValue(null);
   // 'closed', 'dragging' or 'open'
   const [phase, setPhase] = useState('closed');
 
@@ -58,6 +59,7 @@ export function useRowSwipe({ rowKey, leadingWidth, trailingWidth, openRowTracke
     .failOffsetY([-ACTIVATION_OFFSET, ACTIVATION_OFFSET])
     .onStart(() => {
       startOffset.set(offset.get());
+      startRowKey.set(rowKey);
       scheduleOnRN(startDrag);
     })
     .onUpdate(({ translationX }) => {
@@ -66,7 +68,9 @@ export function useRowSwipe({ rowKey, leadingWidth, trailingWidth, openRowTracke
       offset.set(clamp(startOffset.get() + translationX * direction, -trailingWidth, maxOffset));
     })
     .onEnd(({ velocityX }, isCompleted) => {
-      scheduleOnRN(endDrag, isCompleted ? offset.get() : 0, velocityX * direction);
+      // A sync can recycle the row under the finger.
+      const isValid = isCompleted && startRowKey.get() === rowKey;
+      scheduleOnRN(endDrag, isValid ? offset.get() : 0, velocityX * direction);
     });
 
   const slideStyle = useAnimatedStyle(() => ({
