@@ -45,6 +45,14 @@ test('a failed write is shown until Retry stores the change', async () => {
   expect(app.readStoredRecords('returnItems')).toMatchObject([{ status: 'sent' }]);
 });
 
+test('a first sync that cannot be stored does not claim to be still checking', async () => {
+  const storage = createSeededStorage();
+  storage.faults.write = new Error('database or disk is full');
+  await renderApp({ services: { storage } });
+  expect(screen.getByText(WRITE_ERROR_TEXT)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Checking iCloud/)).toBeNull();
+});
+
 test('going to the background writes a pending change without waiting for a timer', async () => {
   const app = await renderApp({ returnItems: [jacket] });
   await openReturn('Blue jacket');
