@@ -32,6 +32,15 @@ test('Show Closed returns survives a restart', async () => {
   expect(screen.getByRole('switch', { name: 'Show Closed returns' })).toBeChecked();
 });
 
+test('a switch passes its label in the prop that the native control reads', async () => {
+  await renderApp();
+  await openSettings();
+  expect(screen.getByRole('switch', { name: 'Reminders' })).toHaveProp(
+    'accessibilityLabel',
+    'Reminders',
+  );
+});
+
 test('About shows the version', async () => {
   await renderApp({ services: { appVersion: '2.3.4' } });
   await openSettings();
