@@ -39,7 +39,8 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
 }
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  // React Native mirrors 'left' in a right-to-left layout. On iOS, it does not mirror the default.
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%', textAlign: 'left' },
   centered: { textAlign: 'center' },
 
   display: { fontFamily: SERIF_FONT, fontSize: 38, lineHeight: 48 },

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useSideInsets } from '../hooks/useSideInsets';
 import { Snackbar } from './Snackbar';
 import { WriteErrorBanner } from './WriteErrorBanner';
 
@@ -26,14 +27,10 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const frameStyle = {
-    backgroundColor: colors[background],
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  const sideInsets = useSideInsets();
+  const frameStyle = { backgroundColor: colors[background], paddingTop: insets.top };
   return (
-    <View style={[styles.fill, frameStyle]}>
+    <View style={[styles.fill, frameStyle, sideInsets]}>
       {header}
       {!isSidePane && <WriteErrorBanner />}
       <View style={styles.fill}>

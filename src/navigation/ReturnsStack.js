@@ -1,7 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutMode } from '../context/LayoutContext';
 import { useTheme } from '../context/ThemeContext';
+import { useSideInsets } from '../hooks/useSideInsets';
 import { NoSelectionScreen } from '../screens/ReturnDetail/NoSelectionScreen';
 import { ReturnDetailScreen } from '../screens/ReturnDetail/ReturnDetailScreen';
 import { ReturnsListScreen } from '../screens/ReturnsList/ReturnsListScreen';
@@ -16,14 +19,20 @@ function SplitLayout({ selectedReturnId, children }) {
   const { colors } = useTheme();
   const { isTablet, isLargeText } = useLayoutMode();
   const widthStyle = isLargeText ? styles.halfWidth : styles.listWidth;
+  // The split clears a notch once, or both panes would also pad the edge that they share.
+  const sideInsets = useSideInsets();
+  const insets = useSafeAreaInsets();
+  const paneInsets = useMemo(() => ({ ...insets, left: 0, right: 0 }), [insets]);
   return (
-    <View style={styles.split}>
-      {isTablet && (
-        <View style={[styles.listPane, widthStyle, { borderColor: colors.border }]}>
-          <ReturnsListScreen isSidePane selectedReturnId={selectedReturnId} />
-        </View>
-      )}
-      <View style={styles.stackPane}>{children}</View>
+    <View style={[styles.split, isTablet && sideInsets]}>
+      <SafeAreaInsetsContext value={isTablet ? paneInsets : insets}>
+        {isTablet && (
+          <View style={[styles.listPane, widthStyle, { borderColor: colors.border }]}>
+            <ReturnsListScreen isSidePane selectedReturnId={selectedReturnId} />
+          </View>
+        )}
+        <View style={styles.stackPane}>{children}</View>
+      </SafeAreaInsetsContext>
     </View>
   );
 }

@@ -1,17 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useTheme } from '../context/ThemeContext';
+import { useSideInsets } from '../hooks/useSideInsets';
 
 const TABS = {
   ReturnsTab: { label: 'Returns', icon: 'package-variant-closed' },
   SettingsTab: { label: 'Settings', icon: 'cog-outline' },
 };
 
+// iOS has no trait for the roles 'tablist' and 'tab'. It announces the children of a 'tabbar' as tabs.
+const BAR_ROLE_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 /** The stock tab bar has a fixed height, which would clip labels at large text sizes. */
 export function TabBar({ state, navigation, insets }) {
   const { colors } = useTheme();
+  const sideInsets = useSideInsets();
   const barStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -25,7 +33,7 @@ export function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, barStyle]}>
+    <View {...BAR_ROLE_PROPS} style={[styles.bar, barStyle, sideInsets]}>
       {state.routes.map((route, index) => {
         const { label, icon } = TABS[route.name];
         const isSelected = index === state.index;
