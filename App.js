@@ -1,10 +1,9 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import { deleteTemporaryFiles } from './src/backup/temporaryFiles';
+import { SystemAppearance } from './src/components/SystemAppearance';
 import { LayoutProvider } from './src/context/LayoutContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { SnackbarProvider } from './src/context/SnackbarContext';
@@ -15,6 +14,7 @@ import { ErrorBoundary } from './src/screens/Launch/ErrorBoundary';
 import { LaunchGate } from './src/screens/Launch/LaunchGate';
 import { createAppStore } from './src/store/createAppStore';
 import { startPhotoFileCleanup } from './src/store/photoFileCleanup';
+import { deleteTemporaryFiles } from './src/store/temporaryFiles';
 
 function startStore(services) {
   const store = createAppStore(services);
@@ -44,7 +44,7 @@ export function App({ services }) {
     <ServicesContext value={services}>
       <StoreProvider store={store}>
         <DeviceProviders>
-          <StatusBar style="auto" />
+          <SystemAppearance />
           <LaunchGate>
             <SyncProvider>
               <ErrorBoundary>

@@ -1,11 +1,11 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/Screen';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import { useLayoutMode } from '../../context/LayoutContext';
-import { useManualSync } from '../../hooks/useManualSync';
 import { selectHasReturns, selectListRows } from '../../store/listSelectors';
 import { selectSearchQuery } from '../../store/viewSlice';
 import { AddReturnButton } from './AddReturnButton';
@@ -14,6 +14,7 @@ import { GroupHeader } from './GroupHeader';
 import { ListHeader } from './ListHeader';
 import { createOpenRowTracker } from './openRowTracker';
 import { ReturnRow } from './ReturnRow';
+import { SyncRefreshControl } from './SyncRefreshControl';
 
 // By default FlashList follows the top row, which would scroll the list when that row advances.
 const FIXED_SCROLL_POSITION = { disabled: true };
@@ -28,8 +29,9 @@ export function ReturnsListScreen({ isSidePane = false, selectedReturnId }) {
   const query = useDeferredValue(useSelector(selectSearchQuery));
   const { rows, hiddenClosedCount } = useSelector((state) => selectListRows(state, query));
   const hasReturns = useSelector(selectHasReturns);
-  const { isSyncing, syncNow } = useManualSync();
   const [openRowTracker] = useState(createOpenRowTracker);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   const renderRow = useCallback(
     ({ item: row }) =>
@@ -51,6 +53,7 @@ export function ReturnsListScreen({ isSidePane = false, selectedReturnId }) {
       floatingAction={hasReturns && !isLargeText && <AddReturnButton isFloating />}
     >
       <FlashList
+        ref={listRef}
         testID="returns list"
         data={rows}
         renderItem={renderRow}
@@ -59,8 +62,7 @@ export function ReturnsListScreen({ isSidePane = false, selectedReturnId }) {
         ListHeaderComponent={ListHeader}
         ListEmptyComponent={<EmptyList query={query} hiddenClosedCount={hiddenClosedCount} />}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-        refreshing={isSyncing}
-        onRefresh={syncNow}
+        refreshControl={<SyncRefreshControl />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onScrollBeginDrag={openRowTracker.closeOpenRow}
