@@ -14,28 +14,12 @@ import {
   MAX_DOCUMENT_BYTE_COUNT,
 } from './backupFormat';
 import { TYPICAL_RECORD_BYTE_COUNT, writeDocument } from './documentJson';
+import { downloadMissingImages } from './downloadMissingImages';
 import { getImageByteCount, getPhotoUri, hasMatchingImage } from './photoFiles';
 import { writeTemporaryFile } from './writeTemporaryFile';
 import { createZipWriter } from './zipWriter';
 
 const CHUNK_BYTE_COUNT = 32 * 1024;
-
-async function downloadMissingImages({ photos, files, requestPhotoDownload, task }) {
-  const missingPhotos = [];
-  await forEachInSlices(photos, (photo) => {
-    if (!files.hasFile(getPhotoUri(files, photo))) {
-      missingPhotos.push(photo);
-    }
-  });
-  if (missingPhotos.length > 0) {
-    task.startPhase('downloading', missingPhotos.length);
-    const downloads = missingPhotos.map(async (photo) => {
-      await requestPhotoDownload(photo.id);
-      task.addProgress(1);
-    });
-    await task.waitFor(Promise.all(downloads));
-  }
-}
 
 /** Resolves to false, and writes nothing, when the file is missing or damaged. */
 async function writeImage({ zip, photo, files, task }) {
@@ -115,7 +99,7 @@ export async function createBackup(state, { files, clock, requestPhotoDownload }
     imageByteCount += getImageByteCount(photo);
   });
   assertWithinLimit(imageByteCount, MAX_ARCHIVE_BYTE_COUNT, 'tooManyPhotos');
-  await downloadMissingImages({ photos, files, requestPhotoDownload, task });
+  await downloadMissingImages({ photos, files, clock, requestPhotoDownload, task });
 
   const recordCount = RECORD_KINDS.reduce((sum, kind) => sum + recordsByKind[kind].length, 0);
   const estimatedByteCount = imageByteCount + recordCount * TYPICAL_RECORD_BYTE_COUNT;

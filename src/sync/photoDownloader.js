@@ -19,38 +19,43 @@ export function createPhotoDownloader({ store, cloudStore, files }) {
   const hasFile = (photo) => files.hasFile(files.getDocumentUri(photo.localPath));
 
   async function downloadFile(photo) {
-    const temporaryUri = await cloudStore.downloadPhoto(photo.cloudAssetRef);
-    if (temporaryUri === null) {
-      return;
+    const { uri: temporaryUri, isPending } = await cloudStore.downloadPhoto(photo.cloudAssetRef);
+    if (!temporaryUri) {
+      return isPending ? 'pending' : 'unavailable';
     }
     const uri = files.getDocumentUri(photo.localPath);
     await files.moveFile(temporaryUri, uri);
-    if (getLivePhoto(photo.id)) {
-      store.dispatch(reportPhotoDownload(photo.id));
-    } else {
+    if (!getLivePhoto(photo.id)) {
       files.deleteFile(uri);
+      return 'unavailable';
     }
+    store.dispatch(reportPhotoDownload(photo.id));
+    return 'downloaded';
   }
 
   async function attemptDownload(photoId) {
     const photo = getLivePhoto(photoId);
-    if (photo && !hasFile(photo)) {
-      await downloadFile(photo);
+    if (!photo) {
+      requestedIds.delete(photoId);
+      return 'unavailable';
     }
-    const isOnDevice = photo !== undefined && hasFile(photo);
-    if (!photo || isOnDevice) {
+    const result = hasFile(photo) ? 'downloaded' : await downloadFile(photo);
+    if (result === 'downloaded') {
       requestedIds.delete(photoId);
     }
-    return isOnDevice;
+    return result;
   }
 
-  /** Resolves to true when the file is on the device. Otherwise each later sync tries again. */
+  /**
+   * Resolves to 'downloaded', to 'pending' while the drive is fetching the file, or to
+   * 'unavailable'. Each later sync tries again until the file is on the device.
+   */
   function requestDownload(photoId) {
     requestedIds.add(photoId);
     if (!attemptsById.has(photoId)) {
       lastAttempt = lastAttempt
         .then(() => attemptDownload(photoId))
-        .catch(() => false)
+        .catch(() => 'unavailable')
         .finally(() => attemptsById.delete(photoId));
       attemptsById.set(photoId, lastAttempt);
     }

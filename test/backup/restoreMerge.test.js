@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 import { createChildTombstone } from '../../src/domain/records';
+import { buildEntryKey } from '../../src/store/persistence/storageKeys';
 import { deleteReturnItem } from '../../src/store/returnThunks';
 import { saveRecords } from '../../src/store/saveRecords';
+import { flushWrites } from '../../src/store/storageThunks';
 import { changeTables } from '../../src/store/tables';
 import {
   buildArchive,
@@ -10,6 +12,7 @@ import {
   getDeviceData,
   restoreArchive,
 } from '../support/backupFixtures';
+import { loadStore } from '../support/loadStore';
 import { buildReturnItem } from '../support/recordBuilders';
 
 const INCLUDE_DELETED = { includesDeletedReturns: true };
@@ -184,4 +187,17 @@ test('a failed move stores no record and leaves no file', async () => {
   const restore = restoreArchive(device, await buildArchive(buildReturnWithChildren()));
   await expect(restore).rejects.toMatchObject({ code: 'failed' });
   expect(getDeviceData(device)).toEqual(expectedData);
+});
+
+test('a restore repairs a corrupt stored record', async () => {
+  const returnItem = buildReturnItem();
+  const { store, services, files } = await createDevice();
+  await store.dispatch(flushWrites());
+  const storageKey = buildEntryKey('returnItems', returnItem.id);
+  services.storage.values.set(storageKey, '{"id":');
+  const device = { services, files, store: await loadStore(services) };
+
+  await restoreArchive(device, await buildArchive({ returnItems: [returnItem] }));
+
+  expect(JSON.parse(services.storage.values.get(storageKey))).toEqual(returnItem);
 });

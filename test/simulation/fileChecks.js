@@ -60,7 +60,8 @@ export async function checkPhotos(world, { app, files }) {
   const photos = getVisibleRecords(app.store.getState(), 'itemPhotos');
   let deletedFileCount = 0;
   for (const photo of photos) {
-    const isDownloaded = await world.time.waitFor(app.controller.requestPhotoDownload(photo.id));
+    const result = await world.time.waitFor(app.controller.requestPhotoDownload(photo.id));
+    const isDownloaded = result === 'downloaded';
     if (
       isDownloaded &&
       (await files.readText(files.getDocumentUri(photo.localPath))) === photo.id

@@ -52,7 +52,7 @@ export async function createDevice({ images, ...recordsByKind } = {}, files = cr
 export function backUpDevice({ store, services }, { requestPhotoDownload, task } = {}) {
   const dependencies = {
     ...services,
-    requestPhotoDownload: requestPhotoDownload ?? (async () => false),
+    requestPhotoDownload: requestPhotoDownload ?? (async () => 'unavailable'),
   };
   return createBackup(store.getState(), dependencies, task ?? createTestTask());
 }

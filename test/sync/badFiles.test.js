@@ -52,6 +52,102 @@ test.each([
   expect(device.select(selectSyncProblem)).toBeNull();
 });
 
+test('a document with invalid UTF-8 is ignored, although iOS refuses to read it as text', async () => {
+  const { files } = context.tablet.services;
+  files.readText = async (uri) =>
+    new TextDecoder('utf-8', { fatal: true }).decode(await files.readBytes(uri));
+  await pushDamagedEdit((text) => text);
+  context.findCloudFile(context.returnId).bytes.fill(0xff);
+  await context.tablet.sync();
+
+  expect(context.tablet.select(selectSyncProblem)).toBeNull();
+});
+
+describe('a file that is damaged after its upload', () => {
+  const replaceLetter = (text) => text.replace('Red', 'Rex');
+
+  async function readTwice(readFile = context.tablet.sync) {
+    await readFile();
+    await context.time.advance(5 * MINUTE_MS);
+    await readFile();
+  }
+
+  test('is written again by a device that holds the document', async () => {
+    await pushDamagedEdit(replaceLetter);
+    await context.time.advance(DAY_MS);
+    await readTwice();
+    await syncInOrder(context.phone, context.tablet);
+
+    expect(getTitle(context.tablet)).toBe('Red jacket');
+  });
+
+  test('is uploaded again by a device that holds the photo', async () => {
+    const { phone, tablet, returnId } = context;
+    const photoId = phone.addPhoto(returnId);
+    await syncInOrder(phone, tablet);
+    const file = context.findCloudFile('.jpg');
+    file.bytes = new Uint8Array(file.bytes.length);
+    await context.time.advance(DAY_MS);
+    await readTwice(() => tablet.downloadPhoto(photoId));
+    await syncInOrder(phone, tablet);
+    await tablet.downloadPhoto(photoId);
+
+    expect(tablet.hasPhotoFile(photoId)).toBe(true);
+  });
+
+  test('is not deleted after one read', async () => {
+    await pushDamagedEdit(replaceLetter);
+    await context.time.advance(DAY_MS);
+    await context.tablet.sync();
+
+    expect(context.getCloudNames(context.returnId)).toHaveLength(2);
+  });
+
+  test('is not deleted in its first 24 hours', async () => {
+    await pushDamagedEdit(replaceLetter);
+    await readTwice();
+
+    expect(context.getCloudNames(context.returnId)).toHaveLength(2);
+  });
+
+  test('is not deleted when a provider serves only a part of it', async () => {
+    context.tablet.faults.hasUnknownSizes = true;
+    await pushDamagedEdit(truncateText);
+    await context.time.advance(DAY_MS);
+    await readTwice();
+
+    expect(context.getCloudNames(context.returnId)).toHaveLength(2);
+  });
+
+  test('is not confused with an intact document that fails the schema', async () => {
+    const record = buildReturnItem({ status: 'lost' });
+    addDocument(record);
+    await readTwice();
+
+    expect(context.getCloudNames(record.id)).toHaveLength(1);
+  });
+});
+
+test('a document that is never readable does not block one that failed once', async () => {
+  const { phone, tablet, returnId, cloud } = context;
+  phone.editReturn(returnId, { title: 'Red jacket' });
+  const lampId = phone.addReturn({ title: 'Lamp' });
+  await phone.sync();
+  // Android reports every failed read as unreachable.
+  tablet.drive.copyFileToLocal.mockRejectedValue(createDriveError('unreachable'));
+  await syncInOrder(tablet, tablet);
+  tablet.drive.copyFileToLocal.mockImplementation(async (fileId, uri) => {
+    if (fileId.includes(returnId)) {
+      throw createDriveError('unreachable');
+    }
+    tablet.services.files.writeBytes(uri, cloud.files.get(fileId).bytes);
+    return 'copied';
+  });
+  await syncInOrder(tablet, tablet);
+
+  expect(getTitle(tablet, lampId)).toBe('Lamp');
+});
+
 test('a document that fails the schema is ignored', async () => {
   const record = buildReturnItem({ status: 'lost' });
   addDocument(record);

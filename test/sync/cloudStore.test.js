@@ -101,11 +101,21 @@ test('downloadPhoto gives the content that uploadPhoto stored', async () => {
   const { localPath } = buildItemPhoto({ md5: MD5_OF_A, byteCount: 1 });
   files.writeText(files.getDocumentUri(localPath), 'a');
 
-  const uri = await cloudStore.downloadPhoto(await cloudStore.uploadPhoto(localPath));
+  const { uri } = await cloudStore.downloadPhoto(await cloudStore.uploadPhoto(localPath));
 
   expect(await files.readText(uri)).toBe('a');
 });
 
-test('downloadPhoto gives null for a photo that the cloud lacks', async () => {
-  expect(await cloudStore.downloadPhoto(buildItemPhoto().cloudAssetRef)).toBeNull();
+test('downloadPhoto gives no file for a photo that the cloud lacks', async () => {
+  expect(await cloudStore.downloadPhoto(buildItemPhoto().cloudAssetRef)).toEqual({
+    isPending: false,
+  });
+});
+
+test('downloadPhoto is pending while the listing is incomplete', async () => {
+  drive.faults.isListingIncomplete = true;
+
+  expect(await cloudStore.downloadPhoto(buildItemPhoto().cloudAssetRef)).toEqual({
+    isPending: true,
+  });
 });

@@ -140,7 +140,7 @@ describe('a return with a code and a photo', () => {
     await syncPhoneAfter(29 * DAY_MS);
     await syncInOrder(context.tablet, context.phone);
 
-    expect(await context.phone.downloadPhoto(photoId)).toBe(true);
+    expect(await context.phone.downloadPhoto(photoId)).toBe('downloaded');
   });
 
   test('keeps a downloaded photo after the purge has deleted the cloud file', async () => {
@@ -152,7 +152,7 @@ describe('a return with a code and a photo', () => {
 
     await syncInOrder(context.tablet, context.phone);
 
-    expect(await context.phone.downloadPhoto(photoId)).toBe(true);
+    expect(await context.phone.downloadPhoto(photoId)).toBe('downloaded');
   });
 
   test('keeps its code when the tombstones are pushed again after their purge', async () => {

@@ -148,7 +148,7 @@ describe('download', () => {
     const { files } = tablet.services;
     const photoId = await addSyncedPhoto();
 
-    expect(await tablet.downloadPhoto(photoId)).toBe(true);
+    expect(await tablet.downloadPhoto(photoId)).toBe('downloaded');
     const uri = files.getDocumentUri(getPhoto(tablet, photoId).localPath);
     expect(await files.readText(uri)).toBe(photoId);
     expect(tablet.select(selectPhotoDownloadCount, photoId)).toBe(1);
@@ -173,7 +173,7 @@ describe('download', () => {
     const photoId = await addSyncedPhoto();
     context.findCloudFile('.jpg').bytes = new Uint8Array(byteCount);
 
-    expect(await context.tablet.downloadPhoto(photoId)).toBe(false);
+    expect(await context.tablet.downloadPhoto(photoId)).toBe('unavailable');
     expect([...context.tablet.services.files.contents.keys()]).toEqual([]);
   });
 
@@ -181,7 +181,7 @@ describe('download', () => {
     const { tablet, time } = context;
     const photoId = await addSyncedPhoto();
     tablet.faults.isOffline = true;
-    expect(await tablet.downloadPhoto(photoId)).toBe(false);
+    expect(await tablet.downloadPhoto(photoId)).toBe('unavailable');
 
     tablet.faults.isOffline = false;
     await tablet.sync();
@@ -200,7 +200,7 @@ describe('download', () => {
       return moveFile(...uris);
     };
 
-    expect(await tablet.downloadPhoto(photoId)).toBe(false);
+    expect(await tablet.downloadPhoto(photoId)).toBe('unavailable');
     expect(tablet.hasPhotoFile(photoId)).toBe(false);
   });
 

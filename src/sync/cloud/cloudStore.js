@@ -33,10 +33,7 @@ export function createCloudStore(services) {
     return latest;
   }
 
-  async function getPhotoFiles(photoId) {
-    const { listing } = latest ?? (await refreshListing());
-    return listing.photosById.get(photoId) ?? [];
-  }
+  const getListing = async () => (latest ?? (await refreshListing())).listing;
 
   /** Resolves to `{ ok: true, directory }` or `{ ok: false, reason }`. */
   async function isAvailable() {
@@ -107,22 +104,25 @@ export function createCloudStore(services) {
     return cloudAssetRef;
   }
 
-  /** Resolves to the URI of a verified temporary file, or to null when none is available yet. */
+  /** Resolves to `{ uri }` of a verified temporary file, or else to `{ isPending }`. */
   async function downloadPhoto(cloudAssetRef) {
-    for (const file of await getPhotoFiles(parseCloudAssetRef(cloudAssetRef).photoId)) {
+    const { isComplete, photosById } = await getListing();
+    let isPending = !isComplete;
+    for (const file of photosById.get(parseCloudAssetRef(cloudAssetRef).photoId) ?? []) {
       if (file.cloudAssetRef === cloudAssetRef && reader.isValid(file)) {
         const { status, content } = await reader.readPhoto(file);
         if (status === 'valid') {
-          return content;
+          return { uri: content };
         }
+        isPending ||= status === 'pending';
       }
     }
-    return null;
+    return { isPending };
   }
 
   /** Takes the photo's id, because a tombstone has no `cloudAssetRef`. */
   async function deletePhoto(photoId) {
-    for (const file of await getPhotoFiles(photoId)) {
+    for (const file of (await getListing()).photosById.get(photoId) ?? []) {
       await drive.deleteFile(file.fileId);
     }
   }

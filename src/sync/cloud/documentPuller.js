@@ -7,8 +7,13 @@ const PULL_BATCH_SIZE = 100;
 
 /** Reads the documents whose names give a newer version than the local one. */
 export function createDocumentPuller(reader) {
-  // Documents whose last read threw. They are read last, so that they block no other document.
-  const unreadableFileIds = new Set();
+  // file id → sequence number of the failure, for documents whose last read threw. They are read
+  // last, and the latest failure last of all, so that they block no other document.
+  const failureNumbers = new Map();
+  let failureCount = 0;
+
+  const getFailureNumber = (candidates) =>
+    Math.max(...candidates.map((file) => failureNumbers.get(file.fileId) ?? 0));
 
   /** Returns one array of candidate files per record. Returns come before their children. */
   async function findChanges(listing, getLocalVersion) {
@@ -19,20 +24,24 @@ export function createDocumentPuller(reader) {
         (file) => isNewerVersion(file.version, localVersion) && reader.isValid(file),
       );
       if (candidates.length > 0) {
-        const isUnreadable = candidates.some((file) => unreadableFileIds.has(file.fileId));
+        const isUnreadable = getFailureNumber(candidates) > 0;
         changesByGroup.get(isUnreadable ? 'unreadable' : candidates[0].kind).push(candidates);
       }
     });
+    changesByGroup
+      .get('unreadable')
+      .sort((first, second) => getFailureNumber(first) - getFailureNumber(second));
     return [].concat(...changesByGroup.values());
   }
 
   async function readDocument(file) {
     try {
       const result = await reader.readDocument(file);
-      unreadableFileIds.delete(file.fileId);
+      failureNumbers.delete(file.fileId);
       return result;
     } catch (error) {
-      unreadableFileIds.add(file.fileId);
+      failureCount += 1;
+      failureNumbers.set(file.fileId, failureCount);
       return { status: 'error', error };
     }
   }
@@ -75,5 +84,5 @@ export function createDocumentPuller(reader) {
     return outcome;
   }
 
-  return { pullDocuments, isReadable: (file) => !unreadableFileIds.has(file.fileId) };
+  return { pullDocuments, isReadable: (file) => !failureNumbers.has(file.fileId) };
 }

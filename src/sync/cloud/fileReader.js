@@ -1,5 +1,6 @@
+import { SUPERSEDED_FILE_RETENTION_MS } from '../../constants/sync';
 import { isValidRecord } from '../../domain/recordSchemas';
-import { compareVersions, getRecordVersion } from '../../domain/recordVersions';
+import { compareVersions, getRecordVersion, hashText } from '../../domain/recordVersions';
 
 // A provider may serve a file before it has all of its content, so a bad file is read again.
 const BAD_FILE_RETRY_DELAY_MS = 5 * 60 * 1000;
@@ -24,7 +25,19 @@ function parseRecord(file, text) {
 export function createFileReader({ drive, files, clock, createTransferUri }) {
   const retryTimesByFileId = new Map();
   const verifiedFileIds = new Set();
+  const damagedFileIds = new Set();
 
+  /** A device that holds the content never reads the file, but writes it again once it is gone. */
+  async function deleteWhenDamagedTwice(file) {
+    const isEstablished = clock.now() - file.createdAt >= SUPERSEDED_FILE_RETENTION_MS;
+    if (isEstablished && damagedFileIds.has(file.fileId)) {
+      // After a failure, the next read tries again.
+      await drive.deleteFile(file.fileId).catch(() => {});
+    }
+    damagedFileIds.add(file.fileId);
+  }
+
+  /** `loadContent` resolves to `{ content }` for a valid file, and otherwise to `{ isDamaged }`. */
   async function readFile(file, uri, loadContent) {
     const copyResult = await drive.copyFileToLocal(file.fileId, uri);
     if (copyResult === 'pending') {
@@ -32,7 +45,10 @@ export function createFileReader({ drive, files, clock, createTransferUri }) {
     }
     const hasExpectedSize =
       copyResult === 'copied' && files.getByteCount(uri) === file.expectedByteCount;
-    const content = hasExpectedSize ? await loadContent() : undefined;
+    const { content, isDamaged } = hasExpectedSize ? await loadContent(file, uri) : {};
+    if (isDamaged) {
+      await deleteWhenDamagedTwice(file);
+    }
     if (content === undefined) {
       retryTimesByFileId.set(file.fileId, clock.now() + BAD_FILE_RETRY_DELAY_MS);
       return { status: 'bad' };
@@ -41,11 +57,22 @@ export function createFileReader({ drive, files, clock, createTransferUri }) {
     return { status: 'valid', content };
   }
 
+  async function loadDocument(file, uri) {
+    // On iOS, readText throws for invalid UTF-8, which would look like a failure of the drive.
+    const text = new TextDecoder().decode(await files.readBytes(uri));
+    const content = parseRecord(file, text);
+    return content ? { content } : { isDamaged: hashText(text) !== file.version.contentHash };
+  }
+
+  function loadPhoto(file, uri) {
+    return files.getMd5(uri) === file.md5 ? { content: uri } : { isDamaged: true };
+  }
+
   /** The content is the record. */
   async function readDocument(file) {
     const uri = createTransferUri();
     try {
-      return await readFile(file, uri, async () => parseRecord(file, await files.readText(uri)));
+      return await readFile(file, uri, loadDocument);
     } finally {
       files.deleteFile(uri);
     }
@@ -56,7 +83,7 @@ export function createFileReader({ drive, files, clock, createTransferUri }) {
     const uri = createTransferUri();
     let result;
     try {
-      result = await readFile(file, uri, () => (files.getMd5(uri) === file.md5 ? uri : undefined));
+      result = await readFile(file, uri, loadPhoto);
       return result;
     } finally {
       if (result?.status !== 'valid') {
