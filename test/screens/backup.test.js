@@ -109,6 +109,28 @@ describe('backup', () => {
     expect(entries[photo.localPath]).toEqual(jacket.images[photo.id]);
   });
 
+  describe('while iCloud is still downloading a photo', () => {
+    async function startBackup(downloadDelayMs) {
+      const cloud = createFakeCloud();
+      await uploadToCloud(cloud, jacket);
+      const { cloudDrive } = await openBackupScreen({ cloud });
+      cloudDrive.faults.getDownloadDelayMs = () => downloadDelayMs;
+      await pressButton('Create backup');
+    }
+
+    test('waits for the photo', async () => {
+      await startBackup(10_000);
+      await advanceTime(12_000);
+      expect(getHeading('Your backup is ready')).toBeOnTheScreen();
+    });
+
+    test('leaves the photo out after 30 s without progress', async () => {
+      await startBackup(Infinity);
+      await advanceTime(32_000);
+      expect(getHeading('1 photo left out')).toBeOnTheScreen();
+    });
+  });
+
   test('names the return of an omitted photo before anything is shared', async () => {
     const { sharing } = await openBackupScreen({ ...jacket, images: {} });
     await pressButton('Create backup');
@@ -165,13 +187,32 @@ describe('restore', () => {
     expect(screen.getByText('1 return')).toBeOnTheScreen();
   });
 
-  test('names a return that the backup will remove', async () => {
-    const app = await openBackupScreen({ returnItems: [returnItem] });
-    await chooseFile(
-      app,
-      editDocument(archive, () => ({ returnItems: [tombstone] })),
-    );
-    expect(screen.getByText(/^1 return “Blue jacket” Deleted on the device/)).toBeOnTheScreen();
+  describe('of a backup that deletes a return', () => {
+    let app;
+
+    beforeEach(async () => {
+      app = await openBackupScreen({ returnItems: [returnItem] });
+      await chooseFile(
+        app,
+        editDocument(archive, () => ({ returnItems: [tombstone] })),
+      );
+    });
+
+    test('names the return', () => {
+      expect(screen.getByText(/^1 return “Blue jacket” Deleted on the device/)).toBeOnTheScreen();
+    });
+
+    test('asks before it deletes', async () => {
+      await pressButton('Restore');
+      expect(screen.getByText('Delete 1 return?')).toBeOnTheScreen();
+      expect(app.readStoredRecords('returnItems')).toEqual([returnItem]);
+    });
+
+    test('deletes the return once confirmed', async () => {
+      await pressButton('Restore');
+      await pressButton('Delete and restore');
+      expect(app.readStoredRecords('returnItems')).toEqual([tombstone]);
+    });
   });
 
   test('adds the return to the list', async () => {

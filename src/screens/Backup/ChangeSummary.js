@@ -7,18 +7,19 @@ import { describeReturns } from './describeReturns';
 const NOUNS = { returnItems: 'return', returnCodes: 'code', itemPhotos: 'photo' };
 
 const CHANGE_TYPES = {
-  added: { icon: 'plus', tone: 'refunded', plannedTitle: 'Will be added', doneTitle: 'Added' },
-  updated: { icon: 'update', tone: 'sent', plannedTitle: 'Will be updated', doneTitle: 'Updated' },
   removed: {
     icon: 'trash-can-outline',
     tone: 'danger',
-    plannedTitle: 'Will be removed',
-    doneTitle: 'Removed',
+    plannedTitle: 'Will be deleted',
+    doneTitle: 'Deleted',
     reason: 'Deleted on the device that made the backup, after your last change here.',
   },
+  added: { icon: 'plus', tone: 'refunded', plannedTitle: 'Will be added', doneTitle: 'Added' },
+  updated: { icon: 'update', tone: 'sent', plannedTitle: 'Will be updated', doneTitle: 'Updated' },
 };
 
-function describeCounts(counts, changeType) {
+/** Such as "1 return, 2 photos". Empty without a change of `changeType`. */
+export function describeCounts(counts, changeType) {
   return Object.entries(NOUNS)
     .filter(([kind]) => counts[kind][changeType] > 0)
     .map(([kind, noun]) => formatQuantity(counts[kind][changeType], noun))
