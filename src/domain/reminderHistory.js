@@ -1,6 +1,6 @@
 // After westward travel, 9:00 on a date can come twice. The history maps each planned date to the
 // timestamp of its reminders, so that a date whose reminders have fired is not scheduled again.
-import { parseCalendarDate } from './calendarDates';
+import { createDeviceTimestampGetter } from './zonedTime';
 
 // Longer than the largest difference between two time zones.
 const RETENTION_MS = 2 * 24 * 60 * 60 * 1000;
@@ -11,9 +11,10 @@ export function hasFiredOn(history, date, now) {
 
 /** Returns the history that follows `history` once `reminders` are planned at `now`. */
 export function updateReminderHistory(history, reminders, now) {
+  const getTimestamp = createDeviceTimestampGetter();
   const nextHistory = {};
   for (const { date, hour } of reminders) {
-    nextHistory[date] ??= parseCalendarDate(date).setHours(hour);
+    nextHistory[date] ??= getTimestamp({ date, hour });
   }
   for (const [date, timestamp] of Object.entries(history)) {
     if (timestamp <= now && now - timestamp < RETENTION_MS) {

@@ -28,18 +28,25 @@ export function getDeviceTime(timestamp) {
   return { date: wallClock.toISOString().slice(0, 10), hour: wallClock.getUTCHours() };
 }
 
-function getUtcOffsetMs(timestamp, timeZone) {
-  if (!formatsByTimeZone.has(timeZone)) {
-    formatsByTimeZone.set(timeZone, createWallClockFormat(timeZone));
-  }
-  return readWallClock(formatsByTimeZone.get(timeZone), timestamp) - timestamp;
+function findTimestamp(format, { date, hour }) {
+  const getUtcOffsetMs = (timestamp) => readWallClock(format, timestamp) - timestamp;
+  const [year, month, day] = date.split('-').map(Number);
+  const utcTimestamp = Date.UTC(year, month - 1, day, hour);
+  // The first estimate can lie on the other side of a daylight-saving change.
+  const estimatedTimestamp = utcTimestamp - getUtcOffsetMs(utcTimestamp);
+  return utcTimestamp - getUtcOffsetMs(estimatedTimestamp);
 }
 
 /** Returns the timestamp at which clocks in the IANA `timeZone` show `hour`:00 on `date`. */
 export function getZonedTimestamp({ date, hour, timeZone }) {
-  const [year, month, day] = date.split('-').map(Number);
-  const utcTimestamp = Date.UTC(year, month - 1, day, hour);
-  // The first estimate can lie on the other side of a daylight-saving change.
-  const estimatedTimestamp = utcTimestamp - getUtcOffsetMs(utcTimestamp, timeZone);
-  return utcTimestamp - getUtcOffsetMs(estimatedTimestamp, timeZone);
+  if (!formatsByTimeZone.has(timeZone)) {
+    formatsByTimeZone.set(timeZone, createWallClockFormat(timeZone));
+  }
+  return findTimestamp(formatsByTimeZone.get(timeZone), { date, hour });
+}
+
+/** Returns `getZonedTimestamp` for the device's time zone at the time of this call. */
+export function createDeviceTimestampGetter() {
+  const format = createWallClockFormat();
+  return (dateAndHour) => findTimestamp(format, dateAndHour);
 }

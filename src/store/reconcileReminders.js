@@ -5,7 +5,7 @@ import { setReminderStatus } from './reminderStatusSlice';
 import { selectSettings, updateSettings } from './settings';
 import { selectFormatters } from './viewSlice';
 
-const selectHistory = (state) => selectSettings(state).reminderHistory ?? {};
+const selectHistory = (state) => selectSettings(state).reminderHistory;
 
 function isUpToDate(entry, reminder) {
   return (

@@ -10,6 +10,7 @@ export function createDefaultSettings({ ids, locale }) {
     showClosed: false,
     areRemindersEnabled: true,
     hasDeclinedReminders: false,
+    reminderHistory: {},
     lastSyncAt: null,
     syncChangeToken: null,
   };
