@@ -20,6 +20,11 @@ import { createBrowserStorage } from './browserStorage';
 
 function doNothing() {}
 
+function createPreviewLocale({ locale: languageTag = 'en-US', currency: currencyCode = 'USD' }) {
+  const decimalSeparator = (1.5).toLocaleString(languageTag)[1];
+  return createFakeLocale({ languageTag, currencyCode, decimalSeparator });
+}
+
 /** `query` holds the preview's query parameters, which docs/development.md lists. */
 export async function createBrowserServices(query) {
   const { deviceName = 'default' } = query;
@@ -51,7 +56,7 @@ export async function createBrowserServices(query) {
       isCameraDenied: query.cameraPermission === 'denied',
     }),
     imageProcessor: createBrowserImageProcessor(files),
-    locale: createFakeLocale(),
+    locale: createPreviewLocale(query),
     notifications: createFakeNotifications({
       permission: query.notificationPermission,
       faults: query.notificationFault ? { listScheduled: new Error('Simulated fault') } : {},
