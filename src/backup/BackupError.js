@@ -1,3 +1,5 @@
+import { isDiskFull } from '../store/diskSpace';
+
 /** A failure with a known cause. `code` selects the text that the user sees. */
 export class BackupError extends Error {
   constructor(code, detail) {
@@ -7,15 +9,11 @@ export class BackupError extends Error {
   }
 }
 
-// With less free space than this after a failed write, the disk is the likely cause.
-const LOW_FREE_BYTE_COUNT = 20_000_000;
-
-/** The platforms report a full disk with different, localized messages, so this measures it. */
 export function toBackupError(error, files) {
   if (error instanceof BackupError) {
     return error;
   }
-  const code = files.getFreeByteCount() < LOW_FREE_BYTE_COUNT ? 'diskFull' : 'failed';
+  const code = isDiskFull(files) ? 'diskFull' : 'failed';
   return new BackupError(code, error.message);
 }
 

@@ -52,12 +52,15 @@ export async function planRestore(state, backup, files) {
   const deletedReturnChanges = createChangeSet();
   const deletedReturnIds = new Set();
   const mergedReturns = new Map();
+  // The user sees a code and its source image as one thing.
+  const countedSourcePhotoIds = new Set();
 
   function addRecord(changeSet, listName, kind, record, isVisible) {
     changeSet[listName][kind].push(record);
     const changeType = getChangeType(state[kind][record.id], record);
-    if (changeType && isVisible) {
+    if (changeType && isVisible && !countedSourcePhotoIds.has(record.id)) {
       changeSet.counts[kind][changeType] += 1;
+      countedSourcePhotoIds.add(record.sourcePhotoId ?? state[kind][record.id]?.sourcePhotoId);
     }
   }
 

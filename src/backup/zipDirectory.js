@@ -55,7 +55,7 @@ function locateDirectory(reader, archiveByteCount) {
   const endOffset = findEndRecordOffset(tail);
   if (endOffset === -1) {
     const head = readView(reader, 0, 4);
-    const isZip = head.byteLength < 4 || getUint32(head, 0) === LOCAL_HEADER.signature;
+    const isZip = head.byteLength === 0 || hasRecord(head, 0, { ...LOCAL_HEADER, byteCount: 4 });
     throw new BackupError(isZip ? 'truncated' : 'notZip', 'end of central directory not found');
   }
   const locatorOffset = endOffset - ZIP64_LOCATOR.byteCount;

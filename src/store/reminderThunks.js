@@ -1,5 +1,5 @@
 import { hasReminders } from '../domain/reminderPlan';
-import { selectReturnItem } from './recordSelectors';
+import { selectLiveReturnItems, selectReturnItem } from './recordSelectors';
 import { selectReminderStatus, setReminderStatus } from './reminderStatusSlice';
 import { selectSettings, updateSettings } from './settings';
 
@@ -22,15 +22,24 @@ function requestPermission() {
   };
 }
 
-/** Call after the user saves or advances a return. Prompts when that return needs reminders. */
-export function offerReminders(returnId) {
+function offerRemindersFor(returnItems) {
   return async (dispatch, getState) => {
-    const returnItem = selectReturnItem(getState(), returnId);
     const { areRemindersEnabled, hasDeclinedReminders } = selectSettings(getState());
-    if (areRemindersEnabled && !hasDeclinedReminders && returnItem && hasReminders(returnItem)) {
+    if (areRemindersEnabled && !hasDeclinedReminders && returnItems.some(hasReminders)) {
       await dispatch(requestPermission());
     }
   };
+}
+
+/** Call after the user saves or advances a return. Prompts when that return needs reminders. */
+export function offerReminders(returnId) {
+  return (dispatch, getState) =>
+    dispatch(offerRemindersFor([selectReturnItem(getState(), returnId)].filter(Boolean)));
+}
+
+/** Prompts when any return needs reminders. */
+export function offerRemindersAfterRestore() {
+  return (dispatch, getState) => dispatch(offerRemindersFor(selectLiveReturnItems(getState())));
 }
 
 export function setRemindersEnabled(areRemindersEnabled) {

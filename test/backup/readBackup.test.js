@@ -71,6 +71,7 @@ test.each([
   ['an empty file', 'truncated', () => new Uint8Array(0)],
   ['half a backup', 'truncated', () => archive.slice(0, archive.length / 2)],
   ['a backup without its last byte', 'truncated', () => archive.slice(0, -1)],
+  ['three bytes of text', 'notZip', () => strToU8('abc')],
   ['a PDF', 'notZip', () => strToU8('%PDF-1.7 return label')],
   ['an empty zip file', 'foreign', () => zipSync({})],
   ['another zip file', 'foreign', () => zipSync({ 'notes.txt': strToU8('x') })],

@@ -201,3 +201,13 @@ test('a restore repairs a corrupt stored record', async () => {
 
   expect(JSON.parse(services.storage.values.get(storageKey))).toEqual(returnItem);
 });
+
+test("a code's source image is not counted as a photo", async () => {
+  const data = buildReturnWithChildren();
+  data.itemPhotos[0].photoType = 'codeSource';
+  data.returnCodes[0].sourcePhotoId = data.itemPhotos[0].id;
+
+  const { counts } = await restoreArchive(await createDevice(), await buildArchive(data));
+
+  expect([counts.returnCodes.added, counts.itemPhotos.added]).toEqual([1, 0]);
+});

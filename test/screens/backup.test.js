@@ -224,6 +224,17 @@ describe('restore', () => {
     expect(getRow('Blue jacket')).toBeOnTheScreen();
   });
 
+  test('asks for notifications when a restored return has a deadline', async () => {
+    const app = await openBackupScreen();
+    const returnItems = [buildReturnItem({ returnDeadline: '2027-01-20' })];
+    await chooseFile(
+      app,
+      editDocument(archive, () => ({ returnItems })),
+    );
+    await pressButton('Restore');
+    expect(app.notifications.system.promptCount).toBe(1);
+  });
+
   test('has nothing to do the second time', async () => {
     const app = await openBackupScreen();
     await chooseFile(app, archive);

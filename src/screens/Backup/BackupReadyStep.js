@@ -24,7 +24,7 @@ const COMPLETE_MESSAGE = {
   icon: 'check',
   tone: 'refunded',
   title: 'Your backup is ready',
-  message: 'Save it to your files or your cloud drive. Boxback doesn’t keep a copy.',
+  message: 'Save it to your files or your cloud drive. Boxback won’t keep it for you.',
 };
 
 function buildIncompleteMessage(photoCount) {

@@ -11,6 +11,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useSyncController } from '../../context/SyncContext';
 import { useCancelableTask } from '../../hooks/useCancelableTask';
+import { offerRemindersAfterRestore } from '../../store/reminderThunks';
 
 /**
  * Runs a backup or a restore from the first tap to the last step.
@@ -76,6 +77,7 @@ export function useBackupFlow() {
       const summary = await store.dispatch(restoreBackup(backup, options, writeTask));
       haptics.playSuccess();
       setStep({ name: 'restored', summary });
+      store.dispatch(offerRemindersAfterRestore());
     } finally {
       await discardBackup(backup, files);
     }

@@ -1,1 +1,0 @@
-export { deleteTemporaryFiles } from '../store/temporaryFiles';
