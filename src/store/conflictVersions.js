@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { hasSameContent } from '../domain/conflicts';
 import { selectReturnItem } from './recordSelectors';
 import { saveRecords } from './saveRecords';
@@ -11,6 +12,15 @@ export function selectConflictVersion(state, returnId) {
     ? conflictVersion
     : undefined;
 }
+
+/** The live returns that have a `selectConflictVersion`. */
+export const selectConflictedReturns = createSelector(
+  [(state) => state.conflictVersions, (state) => state.returnItems],
+  (conflictVersions, returnItems) =>
+    Object.keys(conflictVersions)
+      .filter((returnId) => selectConflictVersion({ conflictVersions, returnItems }, returnId))
+      .map((returnId) => returnItems[returnId]),
+);
 
 export function dismissConflictVersion(returnId) {
   return changeTables({ conflictVersions: { [returnId]: undefined } });
