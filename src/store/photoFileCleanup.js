@@ -5,6 +5,7 @@ import { isLiveRecord } from '../domain/records';
 import { listChangedKeys } from '../domain/tableChanges';
 import { selectPhoto } from './photoSelectors';
 import { selectIsLoaded, selectStorageStatus } from './storageStatusSlice';
+import { clearCacheDirectory } from './temporaryFiles';
 
 // Deletion blocks the JavaScript thread. One batch covers a return's photos and code images.
 const DELETE_BATCH_SIZE = 16;
@@ -15,15 +16,6 @@ function runIgnoringErrors(operation) {
     return operation();
   } catch {
     return undefined;
-  }
-}
-
-// The picker's copies still hold GPS data.
-function deleteTemporaryImages(files) {
-  for (const directory of [PICKER_CACHE_DIRECTORY, PROCESSOR_CACHE_DIRECTORY]) {
-    for (const fileName of files.listFileNames(files.getCacheUri(directory))) {
-      files.deleteFile(files.getCacheUri(`${directory}/${fileName}`));
-    }
   }
 }
 
@@ -51,7 +43,9 @@ function findDeletedRefs(previousPhotos, photos) {
  * import, a download or a restore may write a file before its record.
  */
 export function startPhotoFileCleanup(store, files) {
-  runIgnoringErrors(() => deleteTemporaryImages(files));
+  // The picker's copies still hold GPS data.
+  clearCacheDirectory(files, PICKER_CACHE_DIRECTORY);
+  clearCacheDirectory(files, PROCESSOR_CACHE_DIRECTORY);
   const initialFileNames =
     runIgnoringErrors(() => files.listFileNames(files.getDocumentUri(PHOTO_DIRECTORY))) ?? [];
   let previousPhotos = null;
