@@ -7,6 +7,9 @@ export const JPEG_QUALITY = 0.8;
 
 export const PHOTO_MIME_TYPES = { jpg: 'image/jpeg', png: 'image/png' };
 
+/** A code's image of these types is kept as PNG: JPEG blurs bars and has no transparency. */
+export const LOSSLESS_MIME_TYPES = ['image/png', 'image/gif'];
+
 // Where expo-image-picker and expo-image-manipulator write, relative to the cache directory.
 export const PICKER_CACHE_DIRECTORY = 'ImagePicker';
 export const PROCESSOR_CACHE_DIRECTORY = 'ImageManipulator';

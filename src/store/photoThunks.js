@@ -1,5 +1,5 @@
 // An `error` in a result is a key of PHOTO_ERROR_MESSAGES.
-import { MAX_PHOTO_EDGES, PHOTO_MIME_TYPES } from '../constants/photos';
+import { LOSSLESS_MIME_TYPES, MAX_PHOTO_EDGES } from '../constants/photos';
 import { buildCloudAssetRef, buildLocalPath } from '../domain/photoPaths';
 import { createChildTombstone } from '../domain/records';
 import { isDiskFull } from './diskSpace';
@@ -17,7 +17,7 @@ function findImportError(state, returnId, photoType) {
 
 /** Re-encodes `image` into the photo directory. Resolves `{ fileFields }` or `{ error }`. */
 async function writePhotoFile({ files, imageProcessor }, { photoId, image, photoType }) {
-  const isPng = photoType === 'codeSource' && image.mimeType === PHOTO_MIME_TYPES.png;
+  const isPng = photoType === 'codeSource' && LOSSLESS_MIME_TYPES.includes(image.mimeType);
   const extension = isPng ? 'png' : 'jpg';
   const maxEdge = MAX_PHOTO_EDGES[photoType];
   let encodedImage;

@@ -141,6 +141,11 @@ describe('importCodeSourcePhoto', () => {
     expect(photo.localPath).toMatch(/\.png$/);
   });
 
+  test('stores a GIF as PNG', async () => {
+    const { importSource } = await setUpImport({ selection: [{ mimeType: 'image/gif' }] });
+    expect((await importSource()).photo.localPath).toMatch(/\.png$/);
+  });
+
   test('is allowed at the photo limit', async () => {
     const { importSource } = await setUpImport({ itemPhotos: buildPhotos(returnId, 10) });
     expect(await importSource()).toHaveProperty('photo');
