@@ -69,6 +69,13 @@ describe('From screenshot', () => {
     expect(readStoredRecords('returnCodes')).toMatchObject([{ payload: 'RET2' }]);
   });
 
+  test('lets the user keep the image when the only code found is the wrong one', async () => {
+    const { readStoredRecords } = await pickScreenshot([QR_EVENT]);
+    await pressButton('Use image');
+    await pressButton('Save');
+    expect(readStoredRecords('returnCodes')).toMatchObject([{ symbology: 'image' }]);
+  });
+
   test('makes an image without a readable code the code', async () => {
     await pickScreenshot([]);
     await pressButton('Save');

@@ -83,6 +83,7 @@ export function FoundStep({
   encoding,
   isSaving,
   dismissAction,
+  chooseContents,
   takePhoto,
   save,
 }) {
@@ -90,7 +91,12 @@ export function FoundStep({
     <>
       <PayloadText payload={content.payload} />
       {capture.image && (
-        <Banner icon="image-outline" tone="primary" message="The image is kept with the code." />
+        <Banner
+          icon="image-outline"
+          tone="primary"
+          message="The image is kept too. Wrong code? Show the image instead."
+          action={{ label: 'Use image', onPress: () => chooseContents([]) }}
+        />
       )}
       {!capture.image && isPossiblyIncomplete(content) && (
         <Banner
