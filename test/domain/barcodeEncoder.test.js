@@ -51,6 +51,8 @@ describe('any payload decodes to itself', () => {
   const anyText = fc.oneof(createText(ascii), createText(unicode));
   // zxing reads "$", "/", "+" and "%" before a letter as a full-ASCII pair.
   const basicCode39 = createText([fc.constantFrom(...'0123456789ABCXYZ-. ')]);
+  // It ends in a digit: zxing takes half of a final pair for a check character when it matches.
+  const fullAsciiCode39 = createText(ascii).map((text) => `${text.slice(0, 40)}a1`);
 
   test.each([
     ['qr', false, anyText],
@@ -61,6 +63,7 @@ describe('any payload decodes to itself', () => {
     ['code128', false, createText([...ascii, createRange(128, 255)])],
     ['code128', true, createText(ascii).map((text) => `91${text}`)],
     ['code39', false, basicCode39],
+    ['code39', false, fullAsciiCode39],
     ['ean13', false, createDigits(12).map(appendCheckDigit)],
     ['upcA', false, createDigits(11).map(appendCheckDigit)],
     ['itf', false, fc.integer({ min: 3, max: 20 }).chain((count) => createDigits(count * 2))],
