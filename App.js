@@ -8,6 +8,7 @@ import { LayoutProvider } from './src/context/LayoutContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { SnackbarProvider } from './src/context/SnackbarContext';
 import { SyncProvider } from './src/context/SyncContext';
+import { TapGuardProvider } from './src/context/TapGuardContext';
 import { ThemeProvider } from './src/context/ThemeContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ErrorBoundary } from './src/screens/Launch/ErrorBoundary';
@@ -49,7 +50,9 @@ export function App({ services }) {
             <SyncProvider>
               <ErrorBoundary>
                 <SnackbarProvider>
-                  <RootNavigator />
+                  <TapGuardProvider>
+                    <RootNavigator />
+                  </TapGuardProvider>
                 </SnackbarProvider>
               </ErrorBoundary>
             </SyncProvider>

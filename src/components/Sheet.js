@@ -6,6 +6,7 @@ import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../constants/theme';
 import { useLayoutMode } from '../context/LayoutContext';
+import { useTapGuard } from '../context/TapGuardContext';
 import { useTheme } from '../context/ThemeContext';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -78,6 +79,14 @@ function useCloseOnBlur(onClose) {
   useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
 }
 
+function useBlockTapsOnOpenAndClose() {
+  const blockTaps = useTapGuard();
+  useEffect(() => {
+    blockTaps();
+    return blockTaps;
+  }, [blockTaps]);
+}
+
 /**
  * A bottom sheet that is open while it is mounted; `onClose` must unmount it. It fits and scrolls
  * its content, unless `isFullHeight` leaves the scrolling to a list inside it.
@@ -96,6 +105,7 @@ export function Sheet({
   useSheetRegistration();
   useCloseOnBackButton(onClose);
   useCloseOnBlur(onClose);
+  useBlockTapsOnOpenAndClose();
   useEffect(() => Keyboard.dismiss(), []);
 
   const header = <SheetHeader title={title} accessory={accessory} onClose={onClose} />;

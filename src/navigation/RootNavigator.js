@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SheetHost } from '../components/SheetHost';
+import { useTapGuard } from '../context/TapGuardContext';
 import { useTheme } from '../context/ThemeContext';
 import { useIdleEncoding } from '../hooks/useIdleEncoding';
 import { CodeDisplayScreen } from '../screens/CodeDisplay/CodeDisplayScreen';
@@ -37,9 +38,14 @@ function useNavigationTheme() {
 
 export function RootNavigator() {
   const [isReady, setIsReady] = useState(false);
+  const blockTaps = useTapGuard();
   const touchProps = useIdleEncoding();
   return (
-    <NavigationContainer theme={useNavigationTheme()} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      onReady={() => setIsReady(true)}
+      onStateChange={blockTaps}
+    >
       <View style={styles.root} {...touchProps}>
         <SheetHost>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

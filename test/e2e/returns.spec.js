@@ -5,6 +5,7 @@ import {
   getButton,
   getRow,
   openApp,
+  openReturn,
   openSettings,
   pressButton,
   storeRecords,
@@ -19,6 +20,31 @@ async function addJacket(page) {
   await typeText(page, 'Expected refund', '59.90');
   await pressButton(page, 'Save');
 }
+
+async function doubleTapButton(page, name) {
+  await getButton(page, name).hover();
+  const { x, y, width, height } = await getButton(page, name).boundingBox();
+  const tap = () => page.touchscreen.tap(x + width * 0.75, y + height / 2);
+  await tap();
+  await page.waitForTimeout(90);
+  await tap();
+}
+
+test('a double tap on Save does not reach the tab underneath', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Add');
+  await typeText(page, 'Title', 'Blue jacket');
+  await doubleTapButton(page, 'Save');
+  await expect(getRow(page, 'Blue jacket')).toBeVisible();
+});
+
+test('a double tap on Close return does not reach Reopen underneath', async ({ page }) => {
+  await openApp(page, { sampleData: 1 });
+  await openReturn(page, 'Wireless earbuds');
+  await pressButton(page, 'More actions');
+  await doubleTapButton(page, /^Close return/);
+  await expect(page.getByText('Wireless earbuds marked Closed')).toBeVisible();
+});
 
 test('a return is swiped along and is still there after a reload', async ({ page }) => {
   await openApp(page);
