@@ -40,8 +40,8 @@ export function getRefundedAmountMinor(returnItem) {
   return returnItem.actualRefundMinor ?? returnItem.expectedRefundMinor;
 }
 
-export function getAdvanceChanges(returnItem, today) {
-  const status = getNextStatus(returnItem.status);
+/** A `status` beyond the next one leaves the skipped steps without a date. */
+export function getAdvanceChanges(returnItem, today, status = getNextStatus(returnItem.status)) {
   if (!status) {
     return null;
   }

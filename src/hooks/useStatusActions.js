@@ -46,9 +46,10 @@ function createStatusActions({ store, navigation, dialogs, showSnackbar }) {
     }
   }
 
-  function advanceReturn(returnId) {
+  function advanceReturn(returnId, targetStatus) {
     const returnItem = getReturnItem(returnId);
-    const changes = returnItem && getAdvanceChanges(returnItem, selectToday(store.getState()));
+    const today = selectToday(store.getState());
+    const changes = returnItem && getAdvanceChanges(returnItem, today, targetStatus);
     if (!changes) {
       return;
     }
@@ -85,7 +86,8 @@ function createStatusActions({ store, navigation, dialogs, showSnackbar }) {
   }
 
   return {
-    advanceReturn,
+    advanceReturn: (returnId) => advanceReturn(returnId),
+    refundReturn: (returnId) => advanceReturn(returnId, 'refunded'),
     stepBackReturn: (returnId) => changeStatus(returnId, getStepBackChanges, 'moved back to'),
     closeReturn: (returnId) => changeStatus(returnId, getCloseChanges, 'marked'),
     reopenReturn: (returnId) => changeStatus(returnId, getReopenChanges, 'reopened as'),

@@ -71,6 +71,19 @@ test('a double tap on the main button advances one step', async () => {
   expect(readStatus(app)).toBe('atSeller');
 });
 
+test('a refund that arrives before the delivery leaves the delivery undated', async () => {
+  const app = await openLamp();
+  await chooseFromMenu('Mark as Refunded');
+  expect(app.readStoredRecords('returnItems')).toMatchObject([
+    {
+      status: 'refunded',
+      sellerReceivedAt: null,
+      refundedAt: '2027-01-10',
+      actualRefundMinor: 5990,
+    },
+  ]);
+});
+
 test('Step back lowers the status', async () => {
   const app = await openLamp();
   await chooseFromMenu('Step back');

@@ -6,7 +6,7 @@ import { useShareSummary } from './useShareSummary';
 
 export function ReturnMenu({ returnItem, onDelete, onClose }) {
   const { id, status } = returnItem;
-  const { stepBackReturn, closeReturn } = useStatusActions();
+  const { refundReturn, stepBackReturn, closeReturn } = useStatusActions();
   const shareSummary = useShareSummary(returnItem);
   const previousStatus = getPreviousStatus(status);
   const actions = [
@@ -15,6 +15,12 @@ export function ReturnMenu({ returnItem, onDelete, onClose }) {
       description: 'A message for the seller',
       icon: 'share-variant-outline',
       onPress: shareSummary,
+    },
+    (status === 'toSend' || status === 'sent') && {
+      label: 'Mark as Refunded',
+      description: 'The money is already back',
+      icon: STATUSES.refunded.icon,
+      onPress: () => refundReturn(id),
     },
     previousStatus && {
       label: 'Step back',
