@@ -3,7 +3,11 @@ import { createAppStore } from '../../src/store/createAppStore';
 import { buildEntryKey, FORMAT_VERSION_KEY } from '../../src/store/persistence/storageKeys';
 import { updateReturnItem } from '../../src/store/returnThunks';
 import { updateSettings } from '../../src/store/settings';
-import { selectIsLoaded, selectStorageStatus } from '../../src/store/storageStatusSlice';
+import {
+  selectIsLoaded,
+  selectStorageStatus,
+  selectUnrepairedRecordCount,
+} from '../../src/store/storageStatusSlice';
 import { flushWrites, retryRead } from '../../src/store/storageThunks';
 import { changeTables } from '../../src/store/tables';
 import { generateReturns } from '../support/generateReturns';
@@ -62,9 +66,26 @@ describe('reading', () => {
       storage.values.set(buildEntryKey('returnItems', 'corrupt'), corruptText);
       const state = (await loadStore({ storage })).getState();
       expect(state.returnItems).toEqual({ [jacket.id]: jacket });
-      expect(selectStorageStatus(state).corruptRecordCount).toBe(1);
+      expect(selectUnrepairedRecordCount(state)).toBe(1);
     },
   );
+
+  test('a corrupt record is no longer counted once it is replaced', async () => {
+    const storage = createFakeStorage(new Map([[buildEntryKey('returnItems', jacket.id), '{']]));
+    const store = await loadStore({ storage });
+    store.dispatch(changeTables({ returnItems: { [jacket.id]: jacket } }));
+    expect(selectUnrepairedRecordCount(store.getState())).toBe(0);
+  });
+
+  test.each([
+    ['syncQueue', '5'],
+    ['deletionIndex', 'null'],
+    ['deletionIndex', '{"kind":"returnItems"}'],
+    ['conflictVersions', '{}'],
+  ])('the %s entry %s is skipped', async (tableName, corruptText) => {
+    const storage = createFakeStorage(new Map([[buildEntryKey(tableName, 'id'), corruptText]]));
+    expect((await loadStore({ storage })).getState()[tableName]).toEqual({});
+  });
 
   test('a corrupt record stays in storage after an edit', async () => {
     const storage = createSeededStorage({ returnItems: [jacket] });

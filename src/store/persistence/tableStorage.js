@@ -21,7 +21,7 @@ export function createTableStorage({ storage, defaultSettings, onStatusChange })
     resolveRead = resolve;
   });
 
-  function completeRead({ tables, corruptRecordCount, hasFormatVersion }) {
+  function completeRead({ tables, corruptRecords, hasFormatVersion }) {
     // A slow read and its retry can both succeed.
     if (knownTables) {
       return;
@@ -30,7 +30,7 @@ export function createTableStorage({ storage, defaultSettings, onStatusChange })
     if (!hasFormatVersion) {
       writeQueue.enqueueValue(FORMAT_VERSION_KEY, FORMAT_VERSION);
     }
-    onStatusChange({ corruptRecordCount });
+    onStatusChange({ corruptRecords, corruptRecordCount: corruptRecords.length });
     resolveRead({ ...tables, settings: { ...defaultSettings, ...tables.settings } });
   }
 
