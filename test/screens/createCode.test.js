@@ -76,6 +76,17 @@ test('Save shows progress while it encodes a long payload, then stores it', asyn
   expect(readStoredRecords('returnCodes')).toMatchObject([{ payload: LONG_TEXT }]);
 });
 
+test('Cancel during a save lets it finish without the discard prompt', async () => {
+  const { readStoredRecords } = await openForm();
+  await typeText('Code text', LONG_TEXT);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Cancel');
+  await waitForEncoding();
+  expect(screen.queryByText('Discard changes?')).toBeNull();
+  expect(screen.queryByLabelText('Code text')).toBeNull();
+  expect(readStoredRecords('returnCodes')).toHaveLength(1);
+});
+
 test('a payload that only encoding shows to be too long is refused and kept', async () => {
   const { readStoredRecords } = await openForm();
   await typeText('Code text', '返'.repeat(1000));

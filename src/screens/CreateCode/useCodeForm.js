@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -44,15 +45,16 @@ function getPreviewStatus({ content, error, delayMs }) {
 
 export function useCodeForm(returnId) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { dialogs } = useServices();
   const { showSnackbar } = useSnackbar();
   const codes = useReturnCodes(returnId);
   const { control } = useForm({ mode: 'onChange', defaultValues: DEFAULT_VALUES });
   const { symbology, text, label } = useWatch({ control });
-  const saveAndLeave = useDiscardPrompt(text !== '' || label !== '');
   const [isTyping, setIsTyping] = useState(false);
   // The content for which Save was pressed, so that a later edit cancels the request.
   const [submittedContent, setSubmittedContent] = useState(null);
+  const isStoredRef = useRef(false);
 
   const { content, error } = useMemo(() => parseContent(symbology, text), [symbology, text]);
   const isSubmitted = content === submittedContent;
@@ -64,12 +66,17 @@ export function useCodeForm(returnId) {
   const isValid = Boolean(content) && !textError && !validateTextLength('label', label);
   const isSaving = isSubmitted && isValid;
 
+  const saveAndLeave = useDiscardPrompt((text !== '' || label !== '') && !isSaving);
+  // A save in progress cannot be discarded, and closes the screen itself.
+  usePreventRemove(isSaving, ({ data }) => isStoredRef.current && navigation.dispatch(data.action));
+
   const storeCode = useEffectEvent(() => {
     dispatch(addCode({ returnId, origin: 'created', label, encoding })).then((result) => {
       if (result.error) {
         setSubmittedContent(null);
         dialogs.showMessage(CODE_ERROR_MESSAGES[result.error]);
       } else {
+        isStoredRef.current = true;
         saveAndLeave(() => showSnackbar('Code saved'));
       }
     });
