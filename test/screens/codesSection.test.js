@@ -118,7 +118,7 @@ describe('From screenshot', () => {
   test('deleting the code leaves no file behind', async () => {
     const { services } = await pickScreenshot([QR_EVENT]);
     await pressButton('Save');
-    await pressButton('Actions for QR');
+    await pressButton('Actions for QR, RMA-1');
     await pressButton('Delete code');
     await answerDialog('Delete');
     expect([...services.files.contents.keys()]).toEqual([]);

@@ -50,9 +50,10 @@ export function CodeRow({ code, onOpen, onOpenMenu }) {
   const { isLargeText } = useLayoutMode();
   const name = getCodeName(code);
   const description = describeContent(code);
+  const rowLabel = `${name}, ${description}`;
   return (
     <View style={styles.row}>
-      <Touchable aria-label={`${name}, ${description}`} style={styles.button} onPress={onOpen}>
+      <Touchable aria-label={rowLabel} style={styles.button} onPress={onOpen}>
         {!isLargeText && <CodeThumbnail code={code} />}
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{name}</AppText>
@@ -63,7 +64,7 @@ export function CodeRow({ code, onOpen, onOpenMenu }) {
       </Touchable>
       <IconButton
         icon="dots-horizontal"
-        label={`Actions for ${name}`}
+        label={`Actions for ${code.label || rowLabel}`}
         color="textSecondary"
         style={styles.menuButton}
         onPress={onOpenMenu}
