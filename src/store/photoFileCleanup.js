@@ -20,7 +20,7 @@ function runIgnoringErrors(operation) {
 }
 
 function findOrphanRefs(state, fileNames) {
-  const hasCorruptRecords = selectStorageStatus(state).corruptRecordCount > 0;
+  const hasCorruptRecords = selectStorageStatus(state).corruptRecords.length > 0;
   return fileNames.filter((fileName) => {
     const photoId = parseCloudAssetRef(fileName)?.photoId;
     if (!photoId || selectPhoto(state, photoId)) {

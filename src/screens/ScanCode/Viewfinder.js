@@ -11,6 +11,7 @@ import { RADII, SCREEN_MARGIN } from '../../constants/theme';
 import { useLayoutMode } from '../../context/LayoutContext';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useSideInsets } from '../../hooks/useSideInsets';
 import { HeaderScrim } from './HeaderScrim';
 import { ScanFrame } from './ScanFrame';
 
@@ -23,17 +24,13 @@ export function Viewfinder({ title, hasAccess, codeCapture, onUnavailable, onTyp
   const { ScannerView } = useServices().camera;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const sideInsets = useSideInsets();
   const { height } = useWindowDimensions();
   const isFocused = useIsFocused();
   const { isLargeText } = useLayoutMode();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const hasRead = codeCapture.capture !== null;
   const overlayStyle = { backgroundColor: colors.mediaOverlay };
-  const headerInsets = {
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.black, paddingBottom: insets.bottom }]}>
@@ -46,7 +43,7 @@ export function Viewfinder({ title, hasAccess, codeCapture, onUnavailable, onTyp
           onUnavailable={onUnavailable}
         />
       )}
-      <View style={headerInsets}>
+      <View style={[{ paddingTop: insets.top }, sideInsets]}>
         <HeaderScrim />
         <ScreenHeader title={title} leading="close" color="white">
           <IconButton
