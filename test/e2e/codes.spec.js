@@ -2,7 +2,7 @@ import { ENCODABLE_SYMBOLOGIES, SYMBOLOGIES } from '../../src/constants/symbolog
 import { decodeImage } from '../support/barcodeDecoder';
 import { buildCodeOverrides, buildReturnWithCodes, SAMPLE_PAYLOADS } from '../support/codeFixtures';
 import { captureImage, importEmailScreenshot, startAddingCode } from './codeActions';
-import { dragFingers } from './photoActions';
+import { dragFingers, waitForTapGuard } from './photoActions';
 import { expect, openApp, openReturn, pressButton, storeRecords, test } from './preview';
 
 const WHITE = 255;
@@ -25,6 +25,7 @@ async function expectScreenToDecode(page, content) {
 async function showCode(page, rowName = 'Show code') {
   await pressButton(page, rowName);
   await page.getByRole('img', { name: / barcode$/ }).waitFor();
+  await waitForTapGuard(page);
 }
 
 for (const symbology of ENCODABLE_SYMBOLOGIES) {
@@ -84,6 +85,7 @@ test('a pinch zooms an image code and does not change the page', async ({ page }
   await importEmailScreenshot(page, []);
   await pressButton(page, 'Save');
   await pressButton(page, /^Code image, /);
+  await waitForTapGuard(page);
   const image = page.getByRole('img', { name: /original image$/ }).locator('img');
   const fittedWidth = (await image.boundingBox()).width;
   const createPoint = (x) => ({ x, y: 400 });

@@ -33,6 +33,23 @@ export async function takePhotos(page, photoCount) {
   }
 }
 
+/** A reload aborts the preview's IndexedDB writes. A read finishes only after earlier writes. */
+export function waitForDatabaseWrites(page) {
+  return page.evaluate(async () => {
+    const getResult = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    for (const { name } of await indexedDB.databases()) {
+      const database = await getResult(indexedDB.open(name));
+      for (const storeName of database.objectStoreNames) {
+        await getResult(database.transaction(storeName).objectStore(storeName).count());
+      }
+    }
+  });
+}
+
+/** The app ignores input just after a screen opens. `hover` waits for that, a raw touch does not. */
+export const waitForTapGuard = (page) => getButton(page, 'Close').hover();
+
 /** Drags one finger for each `[start, end]` pair of `{ x, y }` points, all at the same time. */
 export async function dragFingers(page, paths) {
   const STEP_COUNT = 10;

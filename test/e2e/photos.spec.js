@@ -5,6 +5,8 @@ import {
   dragFingers,
   returnItem,
   takePhotos,
+  waitForDatabaseWrites,
+  waitForTapGuard,
 } from './photoActions';
 import {
   answerDialog,
@@ -30,6 +32,7 @@ async function openViewer(page, photoCount) {
   await takePhotos(page, photoCount);
   await pressButton(page, `Photo 1 of ${photoCount}`);
   await pollImageWidth(page).toBeCloseTo(SCREEN_WIDTH, 0);
+  await waitForTapGuard(page);
 }
 
 async function zoomByDoubleTap(page) {
@@ -48,6 +51,7 @@ test('library photos are limited to 2048 px, never upscaled, and survive a reloa
 }) => {
   await chooseFromLibrary(page, [createPngFile(1000, 4096), createPngFile(300, 200)]);
   await getButton(page, 'Photo 2 of 2').waitFor();
+  await waitForDatabaseWrites(page);
   await openApp(page);
   await openReturn(page, returnItem.title);
   const pollSize = (name) =>
