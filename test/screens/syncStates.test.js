@@ -134,7 +134,7 @@ describe('with another device', () => {
     await advanceTime(SYNC_ROUND_MS);
     app.faults.isOffline = false;
     await advanceTime(SYNC_ROUND_MS);
-    await openReturn('Blue jacket');
+    await pressButton('Review');
     return app;
   }
 
@@ -148,6 +148,13 @@ describe('with another device', () => {
     await pressButton('Restore');
     await advanceTime(SYNC_ROUND_MS);
     expect(otherStore.getState().returnItems[jacket.id].status).toBe('refunded');
+  });
+
+  test('Dismiss removes the banner from the list', async () => {
+    await loseRefundToStaleEdit();
+    await pressButton('Dismiss');
+    await pressButton('Back');
+    expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
   });
 
   test('Dismiss keeps the winning edit', async () => {
@@ -173,7 +180,9 @@ describe('with another device', () => {
     await typeText('Title', 'Red jacket');
     otherStore.dispatch(deleteReturnItem(jacket.id));
     await advanceTime(SYNC_ROUND_MS);
-    expect(screen.getByText('This return was deleted on another device.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Deleted on another device. Its codes and photos are gone.'),
+    ).toBeOnTheScreen();
     await pressButton('Keep this return');
     await advanceTime(SYNC_ROUND_MS);
     await pressButton('Back');

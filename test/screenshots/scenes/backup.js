@@ -67,6 +67,10 @@ export const scenes = [
   createScene('restore-preview', { records: CHANGED_RECORDS }, (page) =>
     previewBackup(page, CHANGED_BACKUP),
   ),
+  createScene('restore-confirm-deletion', { records: CHANGED_RECORDS }, async (page) => {
+    await previewBackup(page, CHANGED_BACKUP);
+    await pressButton(page, 'Restore');
+  }),
   createScene('restore-nothing', { records: { returnItems: [lamp] } }, (page) =>
     previewBackup(page, { returnItems: [lamp] }, 'Nothing to restore'),
   ),

@@ -35,6 +35,10 @@ export const scenes = [
   { name: 'sync-no-directory', query: { ...android, cloudFault: 'off' } },
   { name: 'sync-directory-settings', query: android, prepare: openSettings },
   {
+    name: 'sync-conflict-list',
+    records: { returnItems: [jacket], conflictVersions: [losingVersion] },
+  },
+  {
     name: 'sync-conflict',
     records: { returnItems: [jacket], conflictVersions: [losingVersion] },
     prepare: (page) => openReturn(page, 'Blue jacket'),
