@@ -48,7 +48,7 @@ export function listCurrencySymbols(currency) {
 
 /** Whether `text` holds any currency sign, or is the code or symbol of any currency. */
 export function hasCurrencySymbol(text) {
-  const letters = text.replace(/[\d\s.,']/g, '');
+  const letters = text.replace(/[\d\s.,':]/g, '');
   return (
     /\p{Sc}/u.test(text) ||
     getSymbolFromCurrency(letters) !== undefined ||

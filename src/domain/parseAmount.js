@@ -10,6 +10,8 @@ const FULL_WIDTH_FORMS = /[\uff01-\uff5e\uffe0-\uffe6]/g;
 const INVISIBLE_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 // "59,-", "20.–", "59:-" and "59/-" mean a whole amount.
 const WHOLE_AMOUNT_DASH = /(\d)[.,:/][-\u2013\u2014]{1,2}$/;
+// The label in a receipt's line, such as "Total: $24.99". It is longer than a currency code.
+const LEADING_LABEL = /^\p{L}[\p{L} ]{3,}: ?(?=.*\d)/u;
 // French price tags write 59,90 € as "59€90".
 const EURO_AS_SEPARATOR = /(\d)€(\d\d)$/;
 
@@ -31,6 +33,7 @@ function normalizeCharacters(text) {
     .replace(/[\u2018\u2019\u02bc\u066c]/g, "'")
     .replace(/\s+/g, ' ')
     .trim()
+    .replace(LEADING_LABEL, '')
     .replace(EURO_AS_SEPARATOR, '$1,$2€')
     .toLowerCase();
 }
