@@ -15,10 +15,11 @@ import {
 import { selectReturnItem } from '../store/recordSelectors';
 import { offerReminders } from '../store/reminderThunks';
 import { deleteReturnItem, updateReturnItem } from '../store/returnThunks';
-import { selectToday } from '../store/viewSlice';
+import { selectFormatters } from '../store/viewSlice';
 
 function createStatusActions({ store, navigation, dialogs, showSnackbar }) {
   const getReturnItem = (returnId) => selectReturnItem(store.getState(), returnId);
+  const getFormatters = () => selectFormatters(store.getState());
 
   function undoChanges(previousItem, changes) {
     const latestItem = getReturnItem(previousItem.id);
@@ -30,9 +31,9 @@ function createStatusActions({ store, navigation, dialogs, showSnackbar }) {
     }
   }
 
-  function applyChanges(returnItem, changes, { verb, extraActions = [] }) {
+  function applyChanges(returnItem, changes, { verb, suffix = '', extraActions = [] }) {
     store.dispatch(updateReturnItem(returnItem.id, changes));
-    showSnackbar(`${returnItem.title} ${verb} ${STATUSES[changes.status].label}`, [
+    showSnackbar(`${returnItem.title} ${verb} ${STATUSES[changes.status].label}${suffix}`, [
       ...extraActions,
       { label: 'Undo', onPress: () => undoChanges(returnItem, changes) },
     ]);
@@ -46,25 +47,48 @@ function createStatusActions({ store, navigation, dialogs, showSnackbar }) {
     }
   }
 
+  function listAdvanceActions(returnId, status, hasEarlierDate) {
+    return [
+      // Step back keeps a date, which is wrong if the step had been marked by mistake.
+      hasEarlierDate && { label: 'Use today', onPress: () => setStepDateToToday(returnId, status) },
+      status === 'refunded' && {
+        label: 'Different amount',
+        onPress: () => navigation.navigate('EditReturn', { returnId, focusField: 'actualRefund' }),
+      },
+    ].filter(Boolean);
+  }
+
+  function applyAdvance(returnItem, changes) {
+    const returnId = returnItem.id;
+    const { dateField } = STATUSES[changes.status];
+    const date = changes[dateField];
+    if (findDateOrderViolations({ ...returnItem, ...changes }).length > 0) {
+      navigation.navigate('EditReturn', { returnId, dates: { [dateField]: date } });
+      return;
+    }
+    const { today, formatShortDate } = getFormatters();
+    applyChanges(returnItem, changes, {
+      verb: 'marked',
+      suffix: date === today ? '' : ` on ${formatShortDate(date)}`,
+      extraActions: listAdvanceActions(returnId, changes.status, date !== today),
+    });
+    store.dispatch(offerReminders(returnId));
+  }
+
+  function setStepDateToToday(returnId, status) {
+    const returnItem = getReturnItem(returnId);
+    if (returnItem?.status === status) {
+      applyAdvance(returnItem, { status, [STATUSES[status].dateField]: getFormatters().today });
+    }
+  }
+
   function advanceReturn(returnId, targetStatus) {
     const returnItem = getReturnItem(returnId);
-    const today = selectToday(store.getState());
-    const changes = returnItem && getAdvanceChanges(returnItem, today, targetStatus);
-    if (!changes) {
-      return;
+    const changes =
+      returnItem && getAdvanceChanges(returnItem, getFormatters().today, targetStatus);
+    if (changes) {
+      applyAdvance(returnItem, changes);
     }
-    if (findDateOrderViolations({ ...returnItem, ...changes }).length > 0) {
-      const { dateField } = STATUSES[changes.status];
-      navigation.navigate('EditReturn', { returnId, dates: { [dateField]: changes[dateField] } });
-      return;
-    }
-    const amountAction = {
-      label: 'Different amount',
-      onPress: () => navigation.navigate('EditReturn', { returnId, focusField: 'actualRefund' }),
-    };
-    const extraActions = changes.status === 'refunded' ? [amountAction] : [];
-    applyChanges(returnItem, changes, { verb: 'marked', extraActions });
-    store.dispatch(offerReminders(returnId));
   }
 
   /** Resolves to whether the user confirmed. */

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildReturnItem } from '../support/recordBuilders';
-import { renderApp } from '../support/renderApp';
+import { renderApp, TODAY } from '../support/renderApp';
 import { openReturn, pressButton, swipeRow, typeText } from '../support/userActions';
 
 const lamp = buildReturnItem({ title: 'Desk lamp', status: 'atSeller' });
@@ -42,4 +42,23 @@ test('"Different amount" edits its own return while another return’s form is o
   await typeText('Actual refund', '50');
   await pressButton('Save');
   expect(readLamp()).toMatchObject({ actualRefundMinor: 5000 });
+});
+
+describe('advancing to a step that already has a date', () => {
+  async function advanceJacket() {
+    const app = await renderApp({ returnItems: [{ ...jacket, sentAt: '2026-12-20' }] });
+    await swipeRow(jacket.id, 150);
+    return app;
+  }
+
+  test('the snackbar names that date', async () => {
+    await advanceJacket();
+    expect(screen.getByText('Blue jacket marked Sent on Dec 20')).toBeOnTheScreen();
+  });
+
+  test('"Use today" replaces it', async () => {
+    const app = await advanceJacket();
+    await pressButton('Use today');
+    expect(app.readStoredRecords('returnItems')).toMatchObject([{ status: 'sent', sentAt: TODAY }]);
+  });
 });
