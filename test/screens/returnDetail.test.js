@@ -64,6 +64,12 @@ test('Share summary shares the message for the seller', async () => {
   );
 });
 
+test('a late refund offers to share the message for the seller', async () => {
+  const { services } = await openLamp({ itemReceivedAt: null, sentAt: '2026-12-20' });
+  await pressButton('Ask the seller');
+  expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('Amount owed'));
+});
+
 test('a double tap on the main button advances one step', async () => {
   const app = await openLamp();
   await pressButton('Mark as At Seller');

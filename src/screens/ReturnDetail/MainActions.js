@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
-import { Columns } from '../../components/Columns';
 import { STATUSES } from '../../constants/statuses';
 import { useServices } from '../../context/ServicesContext';
 import { getNextStatus } from '../../domain/status';
@@ -44,16 +44,23 @@ export function MainActions({ returnItem }) {
   }
 
   return (
-    <Columns>
+    <View style={styles.row}>
       {hasCodes && (
         <Button
           variant="secondary"
           icon="qrcode"
           label="Show code"
+          style={styles.button}
           onPress={() => navigation.navigate('CodeDisplay', { returnId: id })}
         />
       )}
-      <Button label={label} icon={icon} onPress={runStatusAction} />
-    </Columns>
+      <Button label={label} icon={icon} style={styles.button} onPress={runStatusAction} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The buttons stack before a label would wrap.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  button: { flexGrow: 1 },
+});
