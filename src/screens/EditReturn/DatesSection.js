@@ -21,9 +21,9 @@ const STEP_LABELS = {
 const STEP_FIELDS = Object.keys(STEP_LABELS);
 
 /** `dates` are step dates to enter and validate at once. */
-export function DatesSection({ form, returnId, dates, applyValues }) {
+export function DatesSection({ form, initialItem, dates, applyValues }) {
   const { control, setValue, trigger } = form;
-  const status = useReturnItem(returnId)?.status ?? 'toSend';
+  const { status } = useReturnItem(initialItem.id) ?? initialItem;
   const { today } = useFormatters();
   const [itemReceivedAt] = useWatch({ control, name: STEP_FIELDS });
   const nextStatus = applyValues(form.getValues()).returnItem.status;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { DeferredContent } from '../../components/DeferredContent';
 import { DeletedReturnMessage } from '../../components/DeletedReturnMessage';
 import { FormScreen } from '../../components/FormScreen';
@@ -7,8 +7,11 @@ import { FormSection } from '../../components/FormSection';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useLayoutMode } from '../../context/LayoutContext';
+import { selectReturnItem } from '../../store/recordSelectors';
 import { getEditableReturnItem } from '../../store/returnThunks';
 import { DatesSection } from './DatesSection';
+import { DeletedBanner } from './DeletedBanner';
 import { ItemSection } from './ItemSection';
 import { RefundSection } from './RefundSection';
 import { SaveActions } from './SaveActions';
@@ -18,15 +21,27 @@ import { useReturnForm } from './useReturnForm';
 function ReturnForm({ initialItem, isNew, dates, focusField }) {
   const { form, applyValues } = useReturnForm(initialItem);
   const returnId = initialItem.id;
+  const { isLargeText } = useLayoutMode();
+  const isDeleted = useSelector((state) => !isNew && !selectReturnItem(state, returnId));
+  const actions = (
+    <>
+      {isDeleted && !isLargeText && <DeletedBanner />}
+      <SaveActions form={form} returnId={returnId} isNew={isNew} isDeleted={isDeleted} />
+    </>
+  );
   return (
-    <FormScreen
-      title={isNew ? 'New return' : 'Edit return'}
-      actions={<SaveActions form={form} returnId={returnId} isNew={isNew} />}
-    >
+    <FormScreen title={isNew ? 'New return' : 'Edit return'} actions={actions}>
+      {/* At large text sizes, a pinned banner would leave no room for the fields. */}
+      {isDeleted && isLargeText && <DeletedBanner />}
       <ItemSection form={form} isNew={isNew} />
       <DeferredContent>
         <RefundSection form={form} focusField={focusField} />
-        <DatesSection form={form} returnId={returnId} dates={dates} applyValues={applyValues} />
+        <DatesSection
+          form={form}
+          initialItem={initialItem}
+          dates={dates}
+          applyValues={applyValues}
+        />
         <FormSection title="Proof and notes" icon="text-box-outline">
           <TrackingField form={form} returnId={returnId} />
           <FormTextField control={form.control} name="notes" label="Notes" multiline />
