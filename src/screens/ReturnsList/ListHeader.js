@@ -5,6 +5,7 @@ import { SyncProgress } from '../../components/SyncProgress';
 import { useLayoutMode } from '../../context/LayoutContext';
 import { selectHasReturns } from '../../store/listSelectors';
 import { AddReturnButton } from './AddReturnButton';
+import { ConflictsBanner } from './ConflictsBanner';
 import { CorruptRecordsBanner } from './CorruptRecordsBanner';
 import { ListFilters } from './ListFilters';
 import { OpenTotalCard } from './OpenTotalCard';
@@ -20,6 +21,7 @@ export function ListHeader() {
       {hasReturns && isLargeText && <AddReturnButton />}
       <CorruptRecordsBanner />
       <SyncBanner />
+      <ConflictsBanner />
       <SyncProgress />
       <OpenTotalCard />
       {hasReturns && <ListFilters />}
