@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useLayoutMode } from '../context/LayoutContext';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { ContentColumn } from './ContentColumn';
 import { PinnedActions } from './PinnedActions';
@@ -10,7 +11,6 @@ import { ScreenHeader } from './ScreenHeader';
 // Room below the focused input for its error or suggestions.
 const FIELD_CLEARANCE = 64;
 // On a phone in landscape, only the input itself fits between the header and the actions.
-const SHORT_WINDOW_HEIGHT = 500;
 const SHORT_WINDOW_CLEARANCE = 12;
 
 const ScrollToViewContext = createContext(null);
@@ -23,8 +23,8 @@ export function useScrollToView() {
 /** A scrolling form whose focused field and `actions` stay above the keyboard. */
 export function FormScreen({ title, actions, children }) {
   const bottomInset = useBottomInset();
-  const { height } = useWindowDimensions();
-  const clearance = height < SHORT_WINDOW_HEIGHT ? SHORT_WINDOW_CLEARANCE : FIELD_CLEARANCE;
+  const { isShortWindow } = useLayoutMode();
+  const clearance = isShortWindow ? SHORT_WINDOW_CLEARANCE : FIELD_CLEARANCE;
   const [actionsHeight, setActionsHeight] = useState(0);
   const scrollRef = useRef(null);
   const contentRef = useRef(null);

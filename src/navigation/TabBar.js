@@ -2,6 +2,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { TOUCH_TARGET } from '../constants/theme';
+import { useLayoutMode } from '../context/LayoutContext';
 import { useTheme } from '../context/ThemeContext';
 import { useSideInsets } from '../hooks/useSideInsets';
 
@@ -19,6 +21,7 @@ const BAR_ROLE_PROPS = Platform.select({
 /** The stock tab bar has a fixed height, which would clip labels at large text sizes. */
 export function TabBar({ state, navigation, insets }) {
   const { colors } = useTheme();
+  const { isShortWindow } = useLayoutMode();
   const sideInsets = useSideInsets();
   const barStyle = {
     backgroundColor: colors.surface,
@@ -44,7 +47,7 @@ export function TabBar({ state, navigation, insets }) {
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
-            style={styles.tab}
+            style={[styles.tab, isShortWindow ? styles.inlineTab : styles.stackedTab]}
             onPress={() => selectTab(route)}
           >
             <View style={[styles.pill, isSelected && { backgroundColor: colors.primaryTint }]}>
@@ -62,7 +65,9 @@ export function TabBar({ state, navigation, insets }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 7, paddingBottom: 4 },
+  tab: { flex: 1, alignItems: 'center' },
+  stackedTab: { gap: 2, paddingTop: 7, paddingBottom: 4 },
+  inlineTab: { flexDirection: 'row', justifyContent: 'center', gap: 8, minHeight: TOUCH_TARGET },
   // Without `overflow`, Android drops the radius when the background color changes.
   pill: { paddingHorizontal: 18, paddingVertical: 4, borderRadius: 15, overflow: 'hidden' },
 });
