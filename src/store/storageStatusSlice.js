@@ -7,7 +7,6 @@ const storageStatusSlice = createSlice({
     readError: null,
     // { kind, id } of each record that could not be read at launch
     corruptRecords: [],
-    corruptRecordCount: 0,
     hasWriteError: false,
   },
   reducers: {

@@ -30,7 +30,7 @@ export function createTableStorage({ storage, defaultSettings, onStatusChange })
     if (!hasFormatVersion) {
       writeQueue.enqueueValue(FORMAT_VERSION_KEY, FORMAT_VERSION);
     }
-    onStatusChange({ corruptRecords, corruptRecordCount: corruptRecords.length });
+    onStatusChange({ corruptRecords });
     resolveRead({ ...tables, settings: { ...defaultSettings, ...tables.settings } });
   }
 
