@@ -21,7 +21,7 @@ async function deleteJacketElsewhere(page) {
   await answerDialog(otherPage, 'Delete');
   await page.bringToFront();
   await page
-    .getByText(/^This return was deleted/)
+    .getByText(/^(This return was deleted|Deleted on another device)/)
     .last()
     .waitFor({ timeout: 60_000 });
 }
