@@ -67,6 +67,10 @@ export const EMPTY_LIST_INDEX = { table: {}, entries: [] };
 
 /** Returns the index of `table` (id → ReturnItem), reusing the entries of `previousIndex`. */
 export function updateListIndex(previousIndex, table) {
+  if (previousIndex.entries.length === 0) {
+    const liveItems = Object.values(table).filter(isLiveRecord);
+    return { table, entries: liveItems.map(createEntry).sort(compareEntries) };
+  }
   const entries = [...previousIndex.entries];
   const findIndex = (entry) => findBoundary(entries, (other) => compareEntries(other, entry) < 0);
   for (const id of listChangedKeys(previousIndex.table, table)) {

@@ -4,6 +4,7 @@ import { EMPTY_LIST_INDEX, groupListEntries, updateListIndex } from '../domain/r
 import { filterByQuery } from '../domain/search';
 import { createTableSelector, selectLiveReturnItems } from './recordSelectors';
 import { selectDefaultCurrency, selectShowClosed } from './settings';
+import { selectSearchQuery } from './viewSlice';
 
 const MAX_RECENT_CURRENCY_COUNT = 5;
 
@@ -18,10 +19,14 @@ function selectListEntries(state) {
 
 export const selectHasReturns = (state) => selectListEntries(state).length > 0;
 
-/** Returns `{ rows, hiddenClosedCount }` for `query`. */
-export const selectListRows = createTableSelector(
-  [selectListEntries, selectShowClosed, (_state, query) => query],
-  (entries, showClosed, query) => groupListEntries(filterByQuery(entries, query), showClosed),
+/** Returns `{ rows, hiddenClosedCount, query, hasReturns }`. */
+export const selectListContent = createTableSelector(
+  [selectListEntries, selectShowClosed, selectSearchQuery],
+  (entries, showClosed, query) => ({
+    ...groupListEntries(filterByQuery(entries, query), showClosed),
+    query,
+    hasReturns: entries.length > 0,
+  }),
 );
 
 export const selectOpenSummary = createTableSelector(

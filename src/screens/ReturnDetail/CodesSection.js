@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { ActionSheet } from '../../components/ActionSheet';
 import { RowCard } from '../../components/Card';
@@ -16,7 +16,7 @@ import { CodeMenu } from './CodeMenu';
 import { CodeRow } from './CodeRow';
 import { RenameCodeSheet } from './RenameCodeSheet';
 
-export function CodesSection({ returnId }) {
+export const CodesSection = memo(function CodesSectionContent({ returnId }) {
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const codes = useReturnCodes(returnId);
@@ -100,4 +100,4 @@ export function CodesSection({ returnId }) {
       {codeCapture.capture && <CaptureSheet returnId={returnId} codeCapture={codeCapture} />}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ActionSheet } from '../../components/ActionSheet';
@@ -25,7 +25,7 @@ function getCaption(photos, status) {
     : null;
 }
 
-export function PhotosSection({ returnId }) {
+export const PhotosSection = memo(function PhotosSectionContent({ returnId }) {
   const navigation = useNavigation();
   const photos = useSelector((state) => selectItemPhotos(state, returnId));
   const status = useReturnItem(returnId)?.status;
@@ -77,7 +77,7 @@ export function PhotosSection({ returnId }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   body: { gap: 8 },

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { ParcelBadge } from '../../components/ParcelBadge';
 import { StateMessage } from '../../components/StateMessage';
 import { STATUSES } from '../../constants/statuses';
 import { formatQuantity } from '../../domain/textRules';
-import { selectHasReturns } from '../../store/listSelectors';
 import { updateSettings } from '../../store/settings';
 import { setSearchQuery } from '../../store/viewSlice';
 import { AddReturnButton } from './AddReturnButton';
@@ -25,9 +24,8 @@ function NoReturns() {
 }
 
 /** Explains why the list has no rows. */
-export function EmptyList({ query, hiddenClosedCount }) {
+export function EmptyList({ hasReturns, query, hiddenClosedCount }) {
   const dispatch = useDispatch();
-  const hasReturns = useSelector(selectHasReturns);
   if (!hasReturns) {
     return <NoReturns />;
   }
