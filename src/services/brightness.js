@@ -12,7 +12,7 @@ export function createBrightness() {
 
   // In order, or a quick close and reopen could save the maximum as the user's own level.
   // A failure is ignored: the code is readable at any brightness.
-  function enqueue(...operations) {
+  function enqueueOperations(...operations) {
     for (const operation of operations) {
       lastOperation = lastOperation.then(operation).catch(() => {});
     }
@@ -37,7 +37,7 @@ export function createBrightness() {
   }
 
   return {
-    maximize: () => enqueue(raiseLevel, () => activateKeepAwakeAsync(KEEP_AWAKE_TAG)),
-    restore: () => enqueue(restoreLevel, () => deactivateKeepAwake(KEEP_AWAKE_TAG)),
+    maximize: () => enqueueOperations(raiseLevel, () => activateKeepAwakeAsync(KEEP_AWAKE_TAG)),
+    restore: () => enqueueOperations(restoreLevel, () => deactivateKeepAwake(KEEP_AWAKE_TAG)),
   };
 }

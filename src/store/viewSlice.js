@@ -26,7 +26,7 @@ export function refreshDateAndLocale() {
   };
 }
 
-export const selectToday = (state) => state.view.today;
+const selectToday = (state) => state.view.today;
 export const selectDecimalSeparator = (state) => state.view.decimalSeparator;
 export const selectSearchQuery = (state) => state.view.searchQuery;
 export const selectFormatters = createSelector(

@@ -24,10 +24,10 @@ async function addJacket(page) {
 async function doubleTapButton(page, name) {
   await getButton(page, name).hover();
   const { x, y, width, height } = await getButton(page, name).boundingBox();
-  const tap = () => page.touchscreen.tap(x + width * 0.75, y + height / 2);
-  await tap();
+  const tapControl = () => page.touchscreen.tap(x + width * 0.75, y + height / 2);
+  await tapControl();
   await page.waitForTimeout(90);
-  await tap();
+  await tapControl();
 }
 
 test('a double tap on Save does not reach the tab underneath', async ({ page }) => {

@@ -106,6 +106,12 @@ describe('Settings', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('it says that the first sync is running', async () => {
+    await renderWithDrive({ faults: { isSlow: true } });
+    await openSettings();
+    expect(screen.getByText('Syncing…')).toBeOnTheScreen();
+  });
+
   test('it shows the reason and the waiting changes until Sync now succeeds', async () => {
     const app = await renderWithDrive({ faults: { unavailableReason: 'icloudOff' } });
     await swipeRow(jacket.id, 150);

@@ -26,7 +26,7 @@ export function createAppProcess(device, random) {
   let isAlive = true;
   let remainingStepCount = Infinity;
 
-  function kill() {
+  function killProcess() {
     isAlive = false;
     controller.stop();
   }
@@ -35,7 +35,7 @@ export function createAppProcess(device, random) {
   function takeStep() {
     remainingStepCount -= 1;
     if (isAlive && remainingStepCount <= 0) {
-      kill();
+      killProcess();
     }
     return isAlive;
   }
@@ -90,7 +90,7 @@ export function createAppProcess(device, random) {
     controller,
     loaded: waitUntilLoaded(store),
     isAlive: () => isAlive,
-    kill,
+    killProcess,
     crashAfter(stepCount) {
       remainingStepCount = stepCount;
     },

@@ -23,7 +23,7 @@ export function createHistory(reportFailure) {
   const counts = { editCount: 0, conflictCount: 0 };
   let isInUserAction = false;
 
-  const append = (map, key, value) => map.set(key, [...(map.get(key) ?? []), value]);
+  const appendValue = (map, key, value) => map.set(key, [...(map.get(key) ?? []), value]);
 
   function getHeldChildren({ files }, state, returnId) {
     return [...Object.values(state.returnCodes), ...Object.values(state.itemPhotos)]
@@ -47,7 +47,7 @@ export function createHistory(reportFailure) {
       edit.children = getHeldChildren(device, previousState, record.id);
       returnEditsByVersion.set(getVersionKey(record), edit);
     }
-    append(editsById, record.id, edit);
+    appendValue(editsById, record.id, edit);
     counts.editCount += 1;
     return edit;
   }
@@ -96,7 +96,7 @@ export function createHistory(reportFailure) {
     for (const kind of ['returnCodes', 'itemPhotos']) {
       getChangedRecords(previousState, state, kind)
         .filter((child) => child.isCascadeDelete)
-        .forEach((child) => append(cascadeTombstonesById, child.id, child));
+        .forEach((child) => appendValue(cascadeTombstonesById, child.id, child));
     }
     for (const winner of getChangedRecords(previousState, state, 'returnItems')) {
       const loser = previousState.returnItems[winner.id];

@@ -81,13 +81,13 @@ async function runSession(world) {
   for (const { app } of openDevices) {
     app.services.appState.setState('background');
     if (random.getBoolean(0.15)) {
-      app.kill();
+      app.killProcess();
     }
   }
 }
 
 /** Lets each of `devices` sync in turn, without faults and with a plain return to the foreground. */
-async function settle(world, devices, roundCount) {
+async function syncUntilSettled(world, devices, roundCount) {
   for (let roundIndex = 0; roundIndex < roundCount; roundIndex += 1) {
     for (const device of devices) {
       clearFaults(world, device);
@@ -110,23 +110,23 @@ async function runScenario(world) {
   }
 
   // A photo whose retries are used up waits for the next launch.
-  devices.forEach(({ app }) => app?.kill());
+  devices.forEach(({ app }) => app?.killProcess());
   // A file that was late can still be on its way.
-  await settle(world, devices, 1);
+  await syncUntilSettled(world, devices, 1);
   await time.advance(6 * DAY_MS);
-  await settle(world, devices, SETTLE_ROUND_COUNT);
+  await syncUntilSettled(world, devices, SETTLE_ROUND_COUNT);
   checkConvergence(world);
 
   // The first purge deletes the children of a purged return, and the second purges those.
   for (let purgeIndex = 0; purgeIndex < 2; purgeIndex += 1) {
     await time.advance(31 * DAY_MS + 2 * world.maxClockSkewMs);
-    await settle(world, devices, 2);
+    await syncUntilSettled(world, devices, 2);
   }
   checkCleanup(world);
 
   const newDevice = createDevice(world, 'D');
   devices.push(newDevice);
-  await settle(world, [newDevice], 1);
+  await syncUntilSettled(world, [newDevice], 1);
   checkConvergence(world);
   checkEdits(world);
   return checkPhotos(world, newDevice);

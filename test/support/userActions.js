@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { advanceTime } from './renderApp';
 
-export async function pressElement(element) {
+async function pressElement(element) {
   await act(async () => {
     fireEvent.press(element);
   });

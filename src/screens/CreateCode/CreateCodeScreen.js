@@ -15,7 +15,12 @@ function CreateCodeForm({ returnId }) {
   const form = useCodeForm(returnId);
   const { hint, isLinear, isNumeric } = SYMBOLOGIES[form.symbology];
   const saveButton = (
-    <Button label="Save" isDisabled={!form.isValid} isBusy={form.isSaving} onPress={form.save} />
+    <Button
+      label="Save"
+      isDisabled={!form.isValid}
+      isBusy={form.isSaving}
+      onPress={form.submitCode}
+    />
   );
   return (
     <FormScreen title={TITLE} actions={saveButton}>
@@ -41,7 +46,7 @@ function CreateCodeForm({ returnId }) {
           onBlur={() => form.setIsTyping(false)}
         />
         <CodePreview symbology={form.symbology} symbol={form.symbol} status={form.previewStatus} />
-        <CodeLabelField control={form.control} onSubmit={form.save} />
+        <CodeLabelField control={form.control} onSubmit={form.submitCode} />
       </FormSection>
     </FormScreen>
   );

@@ -90,7 +90,7 @@ export function useCodeForm(returnId) {
     }
   }, [isReadyToStore]);
 
-  function save() {
+  function submitCode() {
     if (isValid) {
       Keyboard.dismiss();
       setSubmittedContent(content);
@@ -106,6 +106,6 @@ export function useCodeForm(returnId) {
     isValid,
     isSaving,
     setIsTyping,
-    save,
+    submitCode,
   };
 }

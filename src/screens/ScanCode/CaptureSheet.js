@@ -40,7 +40,7 @@ function getStepName({ contents, image }, { isDrawable, duplicateCode }) {
 
 /** The one sheet of an open capture. `codeCapture` is the result of useCodeCapture. */
 export function CaptureSheet({ returnId, codeCapture }) {
-  const { capture, isSaving, dismiss } = codeCapture;
+  const { capture, isSaving, dismissCapture } = codeCapture;
   const codes = useReturnCodes(returnId);
   const content = capture.contents?.length === 1 ? capture.contents[0] : null;
   const intactContent = content && !hasLostBytes(content) ? content : null;
@@ -54,14 +54,14 @@ export function CaptureSheet({ returnId, codeCapture }) {
   const symbology = isDrawable && SYMBOLOGIES[content.symbology];
   const dismissAction = {
     label: capture.origin === 'scanned' ? 'Scan again' : 'Cancel',
-    onPress: dismiss,
+    onPress: dismissCapture,
   };
   return (
     <Sheet
       title={title}
       accessory={symbology && <Badge text={symbology.label} icon={symbology.icon} />}
       isBackdropClear={capture.origin === 'scanned'}
-      onClose={dismiss}
+      onClose={dismissCapture}
     >
       <Body
         {...codeCapture}

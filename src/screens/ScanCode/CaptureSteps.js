@@ -85,7 +85,7 @@ export function FoundStep({
   dismissAction,
   chooseContents,
   takePhoto,
-  save,
+  saveCapture,
 }) {
   return (
     <>
@@ -108,13 +108,13 @@ export function FoundStep({
       <CodeLabelForm
         secondaryAction={dismissAction}
         isBusy={isSaving || !encoding}
-        onSave={(label) => save({ label, encoding })}
+        onSave={(label) => saveCapture({ label, encoding })}
       />
     </>
   );
 }
 
-export function ImageStep({ capture, isSaving, dismissAction, save }) {
+export function ImageStep({ capture, isSaving, dismissAction, saveCapture }) {
   const { colors } = useTheme();
   const { files } = useServices();
   return (
@@ -134,7 +134,7 @@ export function ImageStep({ capture, isSaving, dismissAction, save }) {
       <CodeLabelForm
         secondaryAction={dismissAction}
         isBusy={isSaving}
-        onSave={(label) => save({ label })}
+        onSave={(label) => saveCapture({ label })}
       />
     </>
   );

@@ -40,7 +40,7 @@ export function useCodeCapture({ returnId, onSaved }) {
     setCapture(nextCapture);
   }
 
-  function dismiss() {
+  function dismissCapture() {
     dismissalRef.current = { payload: capture?.contents?.[0]?.payload, timestamp: clock.now() };
     isOpenRef.current = false;
     setCapture(null);
@@ -89,7 +89,7 @@ export function useCodeCapture({ returnId, onSaved }) {
   }
 
   /** Without `encoding`, the image becomes the code. */
-  async function save({ label, encoding }) {
+  async function saveCapture({ label, encoding }) {
     if (pendingSaveRef.current || !isOpenRef.current) {
       return;
     }
@@ -103,7 +103,7 @@ export function useCodeCapture({ returnId, onSaved }) {
       await dialogs.showMessage(CODE_ERROR_MESSAGES[error]);
       return;
     }
-    dismiss();
+    dismissCapture();
     showSnackbar('Code saved');
     onSaved?.();
   }
@@ -115,7 +115,7 @@ export function useCodeCapture({ returnId, onSaved }) {
     importScreenshot,
     takePhoto,
     chooseContents: (contents) => setCapture({ ...capture, contents, isChosen: true }),
-    dismiss,
-    save,
+    dismissCapture,
+    saveCapture,
   };
 }

@@ -8,6 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useManualSync } from '../../hooks/useManualSync';
 import { useSyncProblem, useSyncRemedies, useSyncTexts } from '../../hooks/useSyncProblem';
 import {
+  selectIsSyncRunning,
   selectLastSyncAt,
   selectSyncDirectory,
   selectSyncProgress,
@@ -20,10 +21,12 @@ function SyncStatusRow({ problem }) {
   const { formatTimestamp } = useFormatters();
   const { isSyncing, syncNow } = useManualSync();
   const lastSyncAt = useSelector(selectLastSyncAt);
+  const isRunning = useSelector(selectIsSyncRunning);
   const waitingCount = useSelector(selectWaitingChangeCount);
 
+  const firstSyncText = isRunning ? 'Syncing…' : 'Not synced yet';
   const lastSyncText =
-    lastSyncAt === null ? 'Not synced yet' : `${texts.synced} ${formatTimestamp(lastSyncAt)}`;
+    lastSyncAt === null ? firstSyncText : `${texts.synced} ${formatTimestamp(lastSyncAt)}`;
   const lines = [
     problem?.message ?? lastSyncText,
     waitingCount > 0 && `${formatQuantity(waitingCount, 'change')} waiting`,

@@ -20,12 +20,12 @@ function createScene(name, { codes = [], query }, ...steps) {
   };
 }
 
-const press = (name) => (page) => pressButton(page, name);
+const createPressStep = (name) => (page) => pressButton(page, name);
 const waitForText = (text) => (page) => page.getByText(text).waitFor();
 const importScreenshot = (contents) => (page) => importEmailScreenshot(page, contents);
 const openScanner = (page) => startAddingCode(page, 'Scan');
 const openForm = (page) => startAddingCode(page, 'Create');
-const showCode = press('Show code');
+const showCode = createPressStep('Show code');
 
 const scrollToCodes = (page) =>
   getButton(page, 'Add code').evaluate((button) => button.scrollIntoView({ block: 'center' }));
@@ -38,16 +38,21 @@ const enterEan13 = (text) => async (page) => {
 export const scenes = [
   createScene('codes-empty', {}, scrollToCodes),
   createScene('codes-section', { codes: TWO_CODES }, scrollToCodes),
-  createScene('codes-add-sheet', {}, press('Add code')),
-  createScene('codes-limit', { codes: buildCodeOverrides(5) }, press('Add code')),
-  createScene('codes-menu', { codes: TWO_CODES }, press('Actions for Drop-off')),
-  createScene('codes-rename', { codes: TWO_CODES }, press('Actions for Drop-off'), press('Rename')),
+  createScene('codes-add-sheet', {}, createPressStep('Add code')),
+  createScene('codes-limit', { codes: buildCodeOverrides(5) }, createPressStep('Add code')),
+  createScene('codes-menu', { codes: TWO_CODES }, createPressStep('Actions for Drop-off')),
+  createScene(
+    'codes-rename',
+    { codes: TWO_CODES },
+    createPressStep('Actions for Drop-off'),
+    createPressStep('Rename'),
+  ),
 
   createScene('scan-camera', {}, openScanner),
-  createScene('scan-found', {}, openScanner, press('Shipping label')),
-  createScene('scan-duplicate', { codes: [QR_CODE] }, openScanner, press('Drop-off QR')),
-  createScene('scan-photo-advised', {}, openScanner, press('Carrier PDF417')),
-  createScene('scan-photo-needed', {}, openScanner, press('Binary Aztec')),
+  createScene('scan-found', {}, openScanner, createPressStep('Shipping label')),
+  createScene('scan-duplicate', { codes: [QR_CODE] }, openScanner, createPressStep('Drop-off QR')),
+  createScene('scan-photo-advised', {}, openScanner, createPressStep('Carrier PDF417')),
+  createScene('scan-photo-needed', {}, openScanner, createPressStep('Binary Aztec')),
   createScene('scan-asking', { query: { cameraPermission: 'prompt' } }, openScanner),
   createScene('scan-denied', { query: { cameraPermission: 'denied' } }, openScanner),
   createScene('scan-no-camera', { query: { camera: 'none' } }, openScanner),
@@ -61,9 +66,14 @@ export const scenes = [
   createScene('create-code-preview', {}, openForm, enterEan13('4006381333931')),
 
   createScene('code-display', { codes: TWO_CODES }, showCode),
-  createScene('code-display-linear', { codes: TWO_CODES }, press(/^Shipping label, /)),
-  createScene('code-display-rotated', { codes: [LINEAR_CODE] }, showCode, press('Rotate code')),
-  createScene('code-display-sent', { codes: [QR_CODE] }, showCode, press('Mark as Sent')),
+  createScene('code-display-linear', { codes: TWO_CODES }, createPressStep(/^Shipping label, /)),
+  createScene(
+    'code-display-rotated',
+    { codes: [LINEAR_CODE] },
+    showCode,
+    createPressStep('Rotate code'),
+  ),
+  createScene('code-display-sent', { codes: [QR_CODE] }, showCode, createPressStep('Mark as Sent')),
   createScene(
     'code-display-too-long',
     { codes: [{ ...LINEAR_CODE, payload: 'RETURN-'.repeat(40) }] },
@@ -73,8 +83,8 @@ export const scenes = [
     'code-display-image',
     {},
     importScreenshot(TWO_CODES),
-    press(/^Use the whole image/),
-    press('Save'),
+    createPressStep(/^Use the whole image/),
+    createPressStep('Save'),
     showCode,
   ),
 ];
